@@ -64,7 +64,8 @@ CREATE TABLE listings (
   is_emergency boolean NOT NULL DEFAULT false,
   is_unlisted boolean NOT NULL DEFAULT false,
   is_address_hidden boolean NOT NULL DEFAULT false,
-  CONSTRAINT external_id_must_be_unique_in_its_community UNIQUE (community_id, external_id),
+  CONSTRAINT external_id_must_be_unique_in_its_community
+    UNIQUE (community_id, external_id) DEFERRABLE,
   CONSTRAINT id_must_be_letters_digits_and_hyphens CHECK (id ~ '^[A-Za-z0-9-]+$'),
   CONSTRAINT kind_must_be_residential_or_business CHECK (kind IN ('residential', 'business')),
   CONSTRAINT display_name_must_not_be_blank CHECK (display_name ~ '\S'),

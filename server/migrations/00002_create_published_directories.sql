@@ -19,9 +19,12 @@ CREATE TABLE directory_versions (
 CREATE TABLE directory_files (
   community_id text PRIMARY KEY,
   version integer NOT NULL,
-  content bytea COMPRESSION lz4 NOT NULL,
+  content bytea NOT NULL,
   FOREIGN KEY (community_id, version) REFERENCES directory_versions ON DELETE CASCADE
 );
+
+-- Uncompressed storage lets the server read a file in chunks without decompressing it each time.
+ALTER TABLE directory_files ALTER content SET STORAGE EXTERNAL;
 
 -- The hash of each listing in the current file, from which the next publish derives what changed.
 CREATE TABLE published_listings (
