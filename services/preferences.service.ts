@@ -1,0 +1,88 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { i18n } from '@/locales/i18n';
+import { preferenceSchemas } from '@/schema/preferences.schema';
+import type { DeviceLocale } from '@/types/device.types';
+import type { KeyValueStorage, Preferences } from '@/types/preferences.types';
+import { reportError } from '@/utils/report-error';
+import { createSerialQueue } from '@/utils/serial-queue';
+
+export const PREFERENCES_KEY = 'preferences';
+
+const DEFAULT_PREFERENCES: Omit<Preferences, 'language'> = {
+  isOnboardingComplete: false,
+  communities: [],
+  searchAllCommunities: false,
+  wifiOnly: false,
+  callerIdOrder: 'contactFirst',
+  notifyEvents: true,
+  notifyPromotions: true,
+  holdNoticesOnShabbos: true,
+  speedDial: [],
+};
+
+export interface PreferencesService {
+  store: StoreApi<Preferences>;
+  /** Never rejects: a value that cannot be read keeps its default. */
+  loadPreferences(): Promise<void>;
+  /** Applies `changes` at once. If they cannot be saved, restores the saved values and rejects. */
+  updatePreferences(changes: Partial<Preferences>): Promise<void>;
+}
+
+interface PreferencesServiceOptions {
+  keyValueStorage: KeyValueStorage;
+  locale: DeviceLocale;
+}
+
+function parseValidFields(json: string): Partial<Preferences> {
+  const fields: Record<string, unknown> = JSON.parse(json);
+  const validEntries = Object.entries(preferenceSchemas)
+    .filter(([key, schema]) => schema.isValidSync(fields[key], { strict: true }))
+    .map(([key]) => [key, fields[key]]);
+  return Object.fromEntries(validEntries);
+}
+
+export function createPreferencesService({
+  keyValueStorage,
+  locale,
+}: PreferencesServiceOptions): PreferencesService {
+  let savedPreferences: Preferences = { ...DEFAULT_PREFERENCES, language: locale.getLanguage() };
+  const store = createStore<Preferences>(() => savedPreferences);
+  const enqueueSave = createSerialQueue();
+
+  async function applyLanguage(): Promise<void> {
+    const { language } = store.getState();
+    locale.setRightToLeft(i18n.dir(language) === 'rtl');
+    if (i18n.language !== language) await i18n.changeLanguage(language);
+  }
+
+  async function loadPreferences(): Promise<void> {
+    try {
+      const json = await keyValueStorage.getItem(PREFERENCES_KEY);
+      savedPreferences = { ...savedPreferences, ...parseValidFields(json ?? '{}') };
+      store.setState(savedPreferences);
+    } catch (error) {
+      reportError('load preferences', error);
+    }
+    await applyLanguage();
+  }
+
+  async function savePreferences(): Promise<void> {
+    const preferences = store.getState();
+    try {
+      await keyValueStorage.setItem(PREFERENCES_KEY, JSON.stringify(preferences));
+      savedPreferences = preferences;
+    } catch (error) {
+      store.setState(savedPreferences);
+      throw error;
+    }
+  }
+
+  async function updatePreferences(changes: Partial<Preferences>): Promise<void> {
+    store.setState(changes);
+    await enqueueSave(savePreferences);
+    if (changes.language) await applyLanguage();
+  }
+
+  return { store, loadPreferences, updatePreferences };
+}
