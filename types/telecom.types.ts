@@ -53,6 +53,7 @@ export type TelecomLabelKey =
   | 'callEnded'
   | 'conferenceCall'
   | 'withheldNumber'
+  | 'voicemail'
   | 'answer'
   | 'decline'
   | 'end'
@@ -86,7 +87,7 @@ export interface CallerIdentity {
 /** The remote party of a call. */
 export interface CallParty {
   id: string;
-  /** As the network or the user supplied it. Null unless `presentation` is `allowed`. */
+  /** As the network or the user supplied it. Null if withheld, and in an outgoing voicemail call. */
   number: string | null;
   presentation: NumberPresentation;
   caller: CallerIdentity | null;
@@ -192,6 +193,7 @@ export interface BlockedNumber {
   number: string;
 }
 
+/** `dialString` is empty or an unparsed `tel:` URI, such as `tel:%2B18455550173;ext=21`. */
 export type LaunchRequest = { screen: 'dialPad'; dialString: string } | { screen: 'missedCalls' };
 
 /**
