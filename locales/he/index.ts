@@ -1,6 +1,7 @@
 import call from './call.json';
 import common from './common.json';
 import communities from './communities.json';
+import date from './date.json';
 import dialPad from './dial-pad.json';
 import emergency from './emergency.json';
 import listing from './listing.json';
@@ -14,6 +15,7 @@ export const he = {
   call,
   common,
   communities,
+  date,
   dialPad,
   emergency,
   listing,
