@@ -1,0 +1,39 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type {
+  PermissionAnswer,
+  PermissionStatus,
+  PermissionStatuses,
+  RuntimePermissions,
+} from '@/types/permissions.types';
+
+interface FakeRuntimePermissionsState extends PermissionStatuses {
+  /** What the user answers in each permission dialog. */
+  dialogAnswer: PermissionAnswer;
+}
+
+export interface FakeRuntimePermissions extends RuntimePermissions {
+  store: StoreApi<FakeRuntimePermissionsState>;
+}
+
+export function createFakeRuntimePermissions(
+  initialStatus: PermissionStatus = 'notRequested',
+): FakeRuntimePermissions {
+  const store = createStore<FakeRuntimePermissionsState>(() => ({
+    phone: initialStatus,
+    callLog: initialStatus,
+    contacts: initialStatus,
+    notifications: initialStatus,
+    dialogAnswer: 'allowed',
+  }));
+  return {
+    store,
+    getStatus: async (name) => store.getState()[name],
+    async requestPermission(name) {
+      const { [name]: status, dialogAnswer } = store.getState();
+      if (status === 'allowed' || status === 'blocked') return status;
+      store.setState({ [name]: dialogAnswer });
+      return dialogAnswer;
+    },
+  };
+}
