@@ -1,0 +1,57 @@
+import { normalizeText } from './normalize';
+import { splitWords } from './words';
+
+const MIN_PHONE_DIGITS = 3;
+const DIGITS_ONLY = /^\d+$/;
+
+/** A whitespace-separated part of a query. It matches by all its words, or by its digits. */
+export interface SearchToken {
+  words: string[];
+  /** Set if the token is 3 or more digits, with any punctuation: `555-0186`. */
+  phoneDigits: string | null;
+}
+
+/** A query matches by all its tokens, or by its digits. With no tokens it matches nothing. */
+export interface SearchQuery {
+  tokens: SearchToken[];
+  /** Set if several tokens are together a phone number: `02 555 0188`. */
+  phoneDigits: string | null;
+}
+
+export interface SearchTarget {
+  /** From `getSearchableWords`. */
+  words: readonly string[];
+  /** The digits of each form of each phone number. */
+  phoneDigits: readonly string[];
+}
+
+function getPhoneDigits(words: readonly string[]): string | null {
+  const text = words.join('');
+  return text.length >= MIN_PHONE_DIGITS && DIGITS_ONLY.test(text) ? text : null;
+}
+
+export function parseSearchQuery(text: string): SearchQuery {
+  const wordsByToken = normalizeText(text)
+    // The trunk zero of `+44 (0)20` is in neither form of the number.
+    .replace(/(\+\d+\s*)\(0\)/, '$1')
+    .split(/\s+/)
+    .map(splitWords)
+    .filter((words) => words.length > 0);
+  return {
+    tokens: wordsByToken.map((words) => ({ words, phoneDigits: getPhoneDigits(words) })),
+    phoneDigits: wordsByToken.length > 1 ? getPhoneDigits(wordsByToken.flat()) : null,
+  };
+}
+
+/** The search rule, for data that is not in the directory's index. */
+export function matchesSearchQuery(query: SearchQuery, target: SearchTarget): boolean {
+  const matchesWord = (prefix: string): boolean =>
+    target.words.some((word) => word.startsWith(prefix));
+  const matchesPhone = (digits: string | null): boolean =>
+    digits !== null && target.phoneDigits.some((phoneDigits) => phoneDigits.includes(digits));
+  const matchesToken = (token: SearchToken): boolean =>
+    token.words.every(matchesWord) || matchesPhone(token.phoneDigits);
+
+  if (query.tokens.length === 0) return false;
+  return query.tokens.every(matchesToken) || matchesPhone(query.phoneDigits);
+}
