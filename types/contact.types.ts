@@ -26,6 +26,11 @@ export interface Contact extends ContactFields {
   photoUri: string | null;
 }
 
+export interface ContactMatch {
+  contact: Contact;
+  phone: ContactPhone;
+}
+
 /** A person has a given or family name, and a business has a company name. */
 export interface NewContact extends ContactFields {
   givenName?: string;
@@ -35,7 +40,7 @@ export interface NewContact extends ContactFields {
 
 /** The device's contacts. Reads and writes reject without the contacts permission. */
 export interface AddressBook {
-  /** Returns fewer than `limit` contacts only on the last page. */
+  /** Sorted by name. Returns fewer than `limit` contacts only on the last page. */
   listContacts(page: { offset: number; limit: number }): Promise<Contact[]>;
   /** Resolves with the new contact's id. */
   createContact(contact: NewContact): Promise<string>;

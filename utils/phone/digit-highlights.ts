@@ -1,3 +1,5 @@
+import type { TextRange } from '@/utils/text/highlight';
+
 import { extractDigits } from './dial-string';
 
 /** A calling code or a trunk prefix, which a formatted number may omit. */
@@ -22,10 +24,7 @@ function findDigitSpan(formattedNumber: string, digits: string): [number, number
  * Returns the range of `formattedNumber`, with its separators, that shows the typed `digits`.
  * `digits` may start with a calling code or trunk 0 that `formattedNumber` does not show.
  */
-export function findDigitHighlights(
-  formattedNumber: string,
-  digits: string,
-): { start: number; end: number }[] {
+export function findDigitHighlights(formattedNumber: string, digits: string): TextRange[] {
   const span = digits ? findDigitSpan(formattedNumber, digits) : null;
   if (!span) return [];
   const digitOffsets = [...formattedNumber.matchAll(/\d/g)].map((match) => match.index);

@@ -1,15 +1,12 @@
+import type { ListingPhone } from '@/types/directory.types';
+
 import { extractDigits, PAUSE_CHARACTER } from './dial-string';
 import { getE164DigitForms } from './digit-forms';
 import { foldE164, toLocalMatchNumber } from './match-number';
 
 // These functions do not parse, so they are cheap enough for tens of thousands of rows.
 
-/** A listing's phone has exactly one of `e164` and `shortCode`. */
-interface ListingNumber {
-  e164?: string | null;
-  shortCode?: string | null;
-  extension?: string | null;
-}
+type ListingNumber = Pick<ListingPhone, 'e164' | 'shortCode' | 'extension'>;
 
 /** `countryCode` is that of the listing's community. */
 export function getListingMatchNumber(phone: ListingNumber, countryCode: string): string {

@@ -9,6 +9,7 @@ import { isShortCode, removeCallerIdPrefix } from './service-code';
 // Kotlin implements the same rules; docs/caller-id.md states them for both.
 
 const MATCH_KEY_LENGTH = 10;
+const SUBSCRIBER_SUFFIX_LENGTH = 6;
 
 /**
  * Returns the part of `input` that identifies the other party: a short code, or digits with an
@@ -85,6 +86,14 @@ export function getMatchNumbers(input: string, regions: ParsingRegions): string[
 /** The last 10 digits. A key only finds candidates: the whole match number confirms one. */
 export function getMatchKey(matchNumber: string): string {
   return extractDigits(matchNumber).slice(-MATCH_KEY_LENGTH);
+}
+
+/**
+ * The last digits of a party number or match number, which all its forms share. Numbers with
+ * different suffixes are different, so most comparisons need no parsing.
+ */
+export function getSubscriberSuffix(number: string): string {
+  return extractDigits(number).slice(-SUBSCRIBER_SUFFIX_LENGTH);
 }
 
 function isNationalFormOf(partyNumber: string, matchNumber: string): boolean {

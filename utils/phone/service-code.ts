@@ -2,7 +2,7 @@ export type DialAction =
   | { type: 'call' }
   /** `*#*#code#*#*`, which the phone broadcasts to its own apps. */
   | { type: 'specialCode'; code: string }
-  /** Changes or unblocks the SIM's PIN. It must not reach the network or the call log. */
+  /** Changes or unblocks the SIM's PIN, and contains that PIN. */
   | { type: 'simPinCode' };
 
 const CALLER_ID_PREFIX = /^(?:\*67|\*82|#31#|\*31#)(?=\+?\d{7,}$)/;
