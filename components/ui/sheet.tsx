@@ -1,0 +1,142 @@
+import BottomSheet, {
+  BottomSheetBackdrop,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+} from '@gorhom/bottom-sheet';
+import { createContext, useContext, useEffect, useRef, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, Modal, StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { Easing } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { DURATIONS_MS, EASING, RADII, SCRIM, SPACING } from '@/config/theme';
+import { useTheme } from '@/hooks/use-theme';
+
+import { AppText } from './app-text';
+import { DirectionView } from './direction-view';
+import { Gutter, IsPaddedContext } from './gutter';
+import { ThemeProvider } from './theme-provider';
+import { useSheetPresentation } from './use-sheet-presentation';
+
+const ENTER_ANIMATION = { duration: DURATIONS_MS.sheetEnter, easing: Easing.bezier(...EASING) };
+const EXIT_ANIMATION = { duration: DURATIONS_MS.sheetExit, easing: Easing.bezier(...EASING) };
+
+/** Drawn above an open sheet, whose window covers the overlays of the root. */
+export const SheetOverlayContext = createContext<ReactNode>(null);
+
+export interface SheetProps {
+  isOpen: boolean;
+  /** Called on Back, on a tap outside and on a swipe down. It must set `isOpen` to false. */
+  onClose(): void;
+  title?: string;
+  message?: string;
+  children?: ReactNode;
+}
+
+function Backdrop(props: BottomSheetBackdropProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      opacity={SCRIM.opacity}
+      style={[props.style, styles.backdrop]}
+      accessibilityLabel={t('common.close')}
+      accessibilityHint={t('common.closeSheetHint')}
+    />
+  );
+}
+
+function SheetPanel({ isOpen, onClose, title, message, children }: SheetProps): ReactNode {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const sheetRef = useRef<BottomSheet>(null);
+
+  useEffect(() => {
+    if (isOpen) Keyboard.dismiss();
+    else sheetRef.current?.close(EXIT_ANIMATION);
+  }, [isOpen]);
+
+  return (
+    <BottomSheet
+      ref={sheetRef}
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      enablePanDownToClose
+      topInset={insets.top + SPACING.xxl}
+      animationConfigs={ENTER_ANIMATION}
+      backdropComponent={Backdrop}
+      backgroundStyle={[styles.background, { backgroundColor: colors.background }]}
+      handleIndicatorStyle={[styles.handle, { backgroundColor: colors.outline }]}
+      onClose={isOpen ? onClose : undefined}
+    >
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <Gutter style={{ paddingBottom: insets.bottom + SPACING.lg, paddingTop: SPACING.sm }}>
+          {!!title && (
+            <AppText role="heading" variant="heading" style={styles.title}>
+              {title}
+            </AppText>
+          )}
+          {!!message && (
+            <AppText color="textSecondary" style={styles.message}>
+              {message}
+            </AppText>
+          )}
+          {children}
+        </Gutter>
+      </BottomSheetScrollView>
+    </BottomSheet>
+  );
+}
+
+/**
+ * A bottom sheet as tall as its content, which scrolls when it does not fit. It opens in a `Modal`,
+ * because only a window of its own confines D-pad and screen reader focus.
+ */
+export function Sheet(props: SheetProps): ReactNode {
+  const { i18n } = useTranslation();
+  const overlay = useContext(SheetOverlayContext);
+  const presentation = useSheetPresentation(props);
+  if (!presentation) return null;
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={presentation.props.title}
+      onRequestClose={props.onClose}
+    >
+      <GestureHandlerRootView style={styles.fill}>
+        <ThemeProvider>
+          <DirectionView
+            direction={i18n.dir()}
+            style={[styles.fill, !props.isOpen && styles.inert]}
+          >
+            <IsPaddedContext value={false}>
+              <SheetPanel key={presentation.key} {...presentation.props} isOpen={props.isOpen} />
+            </IsPaddedContext>
+            {props.isOpen && overlay}
+          </DirectionView>
+        </ThemeProvider>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  inert: { pointerEvents: 'none' },
+  backdrop: { backgroundColor: SCRIM.color },
+  background: {
+    borderRadius: 0,
+    borderTopLeftRadius: RADII.sheet,
+    borderTopRightRadius: RADII.sheet,
+  },
+  handle: { width: 36, height: 4 },
+  title: { marginBottom: SPACING.sm },
+  message: { marginBottom: SPACING.lg },
+});
