@@ -12,6 +12,8 @@ import type { DirectoryService, DirectoryState } from './directory/directory.ser
 export interface RegionsService {
   /** Changes only when a region does. */
   store: StoreApi<ParsingRegions>;
+  /** The first device region: the country that the phone is in, if that is known. */
+  getHomeRegion(): string | null;
   /** Cached. `firstRegion`, such as the country in which a call was logged, is tried first. */
   getMatchNumbers(number: string, firstRegion?: string | null): string[];
   /** Follows the installed communities, and rereads the device's regions on each foreground. */
@@ -87,5 +89,10 @@ export function createRegionsService({
     };
   }
 
-  return { store, getMatchNumbers: getCachedMatchNumbers, start };
+  return {
+    store,
+    getHomeRegion: () => store.getState().deviceRegions[0] ?? null,
+    getMatchNumbers: getCachedMatchNumbers,
+    start,
+  };
 }

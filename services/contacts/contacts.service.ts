@@ -44,7 +44,7 @@ export interface ContactsService extends Pick<
 interface ContactsServiceOptions {
   addressBook: AddressBook;
   permissions: Pick<PermissionsService, 'store'>;
-  regions: Pick<RegionsService, 'store' | 'getMatchNumbers'>;
+  regions: RegionsService;
 }
 
 export function createContactsService({
@@ -68,8 +68,7 @@ export function createContactsService({
   async function loadContacts(): Promise<void> {
     if (!isAllowed()) return;
     try {
-      const homeRegion = regions.store.getState().deviceRegions[0] ?? null;
-      const newIndex = await loadContactIndex(addressBook, homeRegion);
+      const newIndex = await loadContactIndex(addressBook, regions.getHomeRegion());
       if (isAllowed()) setIndex(newIndex, 'ready');
     } catch (error) {
       reportError('load contacts', error);

@@ -1,4 +1,4 @@
-import type { TextRange } from '@/utils/text/highlight';
+import type { TextRange } from '@/types/ui.types';
 
 import { extractDigits } from './dial-string';
 
