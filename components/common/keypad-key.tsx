@@ -11,7 +11,7 @@ import { useHaptics } from '@/hooks/use-haptics';
 import { useLanguage } from '@/hooks/use-language';
 import { useTheme } from '@/hooks/use-theme';
 import type { KeypadDigit } from '@/types/telecom.types';
-import { getLongPressAction } from '@/utils/phone/long-press';
+import { getLongPressAction } from '@/utils/dial-pad/long-press';
 import { KEYPAD_LETTERS } from '@/utils/text/keypad';
 
 interface KeyCaptionProps {

@@ -1,0 +1,122 @@
+import { MAX_DIAL_PAD_MATCHES } from '@/config/directory-limits';
+import type { CallerIdService } from '@/services/caller-id.service';
+import type { CallLogService } from '@/services/calls/call-log.service';
+import type { ContactsService } from '@/services/contacts/contacts.service';
+import type { ListingsService } from '@/services/directory/listings.service';
+import type { PreferencesService } from '@/services/preferences.service';
+import type { RegionsService } from '@/services/regions.service';
+import type { RecentNumber } from '@/types/call-log.types';
+import type { DialPadMatch, DialPadResult } from '@/types/dial-pad.types';
+import { toCallerMatch } from '@/utils/dial-pad/caller-match';
+import { concatWithinLimit, removeDuplicateNumbers } from '@/utils/dial-pad/merge-matches';
+import { extractDigits } from '@/utils/phone/dial-string';
+import { toE164 } from '@/utils/phone/match-number';
+import { reportError } from '@/utils/report-error';
+
+const SOURCE_ORDER = ['contact', 'listing', 'recent'] as const;
+
+/**
+ * Number matches from contacts, listings and the call history, then T9 name matches, 50 at most.
+ * `searchNumber` is a result of `getSearchNumber`.
+ */
+export interface DialPadSearchService {
+  /** Never rejects: if the directory cannot be read, the result says so and has the rest. */
+  findMatches(searchNumber: string, communityIds?: readonly string[]): Promise<DialPadResult>;
+  /** Without listings, for use while the directory is slow to answer. */
+  findDeviceMatches(searchNumber: string): DialPadResult;
+}
+
+interface DialPadSearchServiceOptions {
+  callerId: Pick<CallerIdService, 'resolveNumbers'>;
+  callLog: Pick<CallLogService, 'findRecentNumbers'>;
+  contacts: Pick<ContactsService, 'findByDigits' | 'findByKeypadName'>;
+  listings: Pick<ListingsService, 'findDialPadMatches'>;
+  preferences: Pick<PreferencesService, 'store'>;
+  regions: RegionsService;
+}
+
+export function createDialPadSearchService({
+  callerId,
+  callLog,
+  contacts,
+  listings,
+  preferences,
+  regions,
+}: DialPadSearchServiceOptions): DialPadSearchService {
+  function findContactMatches(searchNumber: string): DialPadMatch[] {
+    const numberMatches = contacts.findByDigits(extractDigits(searchNumber), MAX_DIAL_PAD_MATCHES);
+    const nameLimit = MAX_DIAL_PAD_MATCHES - numberMatches.length;
+    const nameMatches = contacts.findByKeypadName(searchNumber, nameLimit);
+    return [
+      ...numberMatches.map((match) => toCallerMatch({ source: 'contact', ...match }, 'number')),
+      ...nameMatches.map((match) => toCallerMatch({ source: 'contact', ...match }, 'name')),
+    ];
+  }
+
+  function toRecentMatch({ number, region, startedAtMs }: RecentNumber): DialPadMatch {
+    // A national number that was logged in another country would reach someone else from here.
+    const foreignNumber = region && region !== regions.getHomeRegion() && toE164(number, [region]);
+    return {
+      key: `recent:${region}:${number}`,
+      source: 'recent',
+      number: foreignNumber || number,
+      caller: null,
+      matchedBy: 'number',
+      lastCalledAtMs: startedAtMs,
+    };
+  }
+
+  function mergeMatches(searchNumber: string, listingMatches: DialPadMatch[]): DialPadMatch[] {
+    const contactMatches = findContactMatches(searchNumber);
+    const recentMatches = callLog
+      .findRecentNumbers(extractDigits(searchNumber), MAX_DIAL_PAD_MATCHES)
+      .map(toRecentMatch);
+    const candidates =
+      preferences.store.getState().callerIdOrder === 'contactFirst'
+        ? [...contactMatches, ...listingMatches, ...recentMatches]
+        : [...listingMatches, ...contactMatches, ...recentMatches];
+    const matches = removeDuplicateNumbers(candidates, regions.getMatchNumbers);
+
+    const groupBySource = (matchedBy: DialPadMatch['matchedBy']): DialPadMatch[][] =>
+      SOURCE_ORDER.map((source) =>
+        matches.filter((match) => match.source === source && match.matchedBy === matchedBy),
+      );
+    const numberMatches = concatWithinLimit(groupBySource('number'), MAX_DIAL_PAD_MATCHES);
+    const nameLimit = MAX_DIAL_PAD_MATCHES - numberMatches.length;
+    return [...numberMatches, ...concatWithinLimit(groupBySource('name'), nameLimit)];
+  }
+
+  /** A recent number can belong to a listing that the scope or the limit left out. */
+  async function addRecentCallers(matches: DialPadMatch[]): Promise<DialPadMatch[]> {
+    const callers = await callerId.resolveNumbers(
+      matches.map(({ caller, number }) => ({ number: caller ? null : number })),
+    );
+    return matches.map((match, index) =>
+      callers[index] ? { ...match, caller: callers[index] } : match,
+    );
+  }
+
+  function findDeviceMatches(searchNumber: string): DialPadResult {
+    const matches = mergeMatches(searchNumber, []);
+    return { digits: extractDigits(searchNumber), matches, directoryStatus: 'pending' };
+  }
+
+  async function findMatches(
+    searchNumber: string,
+    communityIds?: readonly string[],
+  ): Promise<DialPadResult> {
+    try {
+      const rows = await listings.findDialPadMatches({ digits: searchNumber, communityIds });
+      const listingMatches = rows.map(({ listing, phone, matchedBy }) =>
+        toCallerMatch({ source: 'listing', listing, phone }, matchedBy),
+      );
+      const matches = await addRecentCallers(mergeMatches(searchNumber, listingMatches));
+      return { digits: extractDigits(searchNumber), matches, directoryStatus: 'searched' };
+    } catch (error) {
+      reportError('find dial pad matches', error);
+      return { ...findDeviceMatches(searchNumber), directoryStatus: 'failed' };
+    }
+  }
+
+  return { findMatches, findDeviceMatches };
+}

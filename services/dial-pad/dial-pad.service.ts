@@ -1,0 +1,140 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { CallLogService } from '@/services/calls/call-log.service';
+import type { DialerService } from '@/services/dialer.service';
+import type { PreferencesService } from '@/services/preferences.service';
+import type { RegionsService } from '@/services/regions.service';
+import type { KeypadDigit, TelecomModule } from '@/types/telecom.types';
+import { getLongPressAction } from '@/utils/dial-pad/long-press';
+import { PAUSE_CHARACTER, toDialString, WAIT_CHARACTER } from '@/utils/phone/dial-string';
+import { runDetached } from '@/utils/report-error';
+
+/** Enough for a calling card: an access number, a PIN and a foreign number, with pauses. */
+export const MAX_DIAL_STRING_LENGTH = 100;
+
+export interface DialPadState {
+  dialString: string;
+  /** The held key for which the user is being offered speed dial. */
+  unassignedDigit: KeypadDigit | null;
+}
+
+/** The field is unchanged unless the result is `entered`. */
+export type EntryResult = 'entered' | 'noNumber' | 'tooLong';
+
+/** The number field and its keys, which the touch pad and a hardware keypad share. */
+export interface DialPadService {
+  store: StoreApi<DialPadState>;
+  pressKey(digit: KeypadDigit): void;
+  /** Types `digit` where its long-press action does not apply. Rejects if its call fails. */
+  longPressKey(digit: KeypadDigit): Promise<void>;
+  appendPostDial(action: 'pause' | 'wait'): void;
+  /** Appends the first number in `text`. */
+  pasteNumber(text: string): EntryResult;
+  /** Replaces the field with the first number in `text`, which may be a `tel:` URI. */
+  setNumber(text: string): EntryResult;
+  deleteLastCharacter(): void;
+  clearNumber(): void;
+  /**
+   * Calls the field exactly as typed and clears it; if that fails, restores it and rejects.
+   * An empty field is filled with the last number dialled instead.
+   */
+  pressCall(): Promise<'called' | 'recalled' | 'noLastNumber'>;
+  dismissSpeedDialOffer(): void;
+}
+
+interface DialPadServiceOptions {
+  callLog: Pick<CallLogService, 'getLastDialedNumber'>;
+  dialer: DialerService;
+  preferences: Pick<PreferencesService, 'store'>;
+  regions: Pick<RegionsService, 'getHomeRegion'>;
+  telecom: Pick<TelecomModule, 'playKeyTone'>;
+}
+
+export function createDialPadService({
+  callLog,
+  dialer,
+  preferences,
+  regions,
+  telecom,
+}: DialPadServiceOptions): DialPadService {
+  const store = createStore<DialPadState>(() => ({ dialString: '', unassignedDigit: null }));
+
+  function setDialString(dialString: string): EntryResult {
+    if (dialString.length > MAX_DIAL_STRING_LENGTH) return 'tooLong';
+    store.setState({ dialString });
+    return 'entered';
+  }
+
+  function appendCharacter(character: string): void {
+    setDialString(store.getState().dialString + character);
+  }
+
+  function enterNumber(prefix: string, text: string): EntryResult {
+    const dialString = toDialString(text, regions.getHomeRegion());
+    return dialString ? setDialString(prefix + dialString) : 'noNumber';
+  }
+
+  function pressKey(digit: KeypadDigit): void {
+    appendCharacter(digit);
+    runDetached('play key tone', telecom.playKeyTone(digit));
+  }
+
+  function appendPostDial(action: 'pause' | 'wait'): void {
+    appendCharacter(action === 'pause' ? PAUSE_CHARACTER : WAIT_CHARACTER);
+  }
+
+  async function callSpeedDial(digit: KeypadDigit): Promise<void> {
+    const { speedDial, isOnboardingComplete } = preferences.store.getState();
+    const entry = speedDial.find((candidate) => candidate.digit === digit);
+    if (entry) await dialer.placeCall(entry.dialString);
+    else if (isOnboardingComplete) store.setState({ unassignedDigit: digit });
+    else pressKey(digit);
+  }
+
+  async function longPressKey(digit: KeypadDigit): Promise<void> {
+    const action = getLongPressAction(digit);
+    const { dialString } = store.getState();
+    // In a service code, a slowly pressed * or # must stay itself.
+    const isAfterNumber = /^\+?\d/.test(dialString);
+
+    if (action === 'plus') appendCharacter('+');
+    else if (action === 'voicemail' && dialString === '') await dialer.callVoicemail();
+    else if (action === 'speedDial' && dialString === '') await callSpeedDial(digit);
+    else if ((action === 'pause' || action === 'wait') && isAfterNumber) appendPostDial(action);
+    else pressKey(digit);
+  }
+
+  async function recallLastNumber(): Promise<'recalled' | 'noLastNumber'> {
+    const number = (await callLog.getLastDialedNumber()) ?? dialer.getLastDialString();
+    if (!number) return 'noLastNumber';
+    if (store.getState().dialString === '') enterNumber('', number);
+    return 'recalled';
+  }
+
+  async function pressCall(): Promise<'called' | 'recalled' | 'noLastNumber'> {
+    const { dialString } = store.getState();
+    if (dialString === '') return recallLastNumber();
+    // Clearing first keeps a double tap from placing two calls.
+    setDialString('');
+    try {
+      await dialer.placeCall(dialString);
+      return 'called';
+    } catch (error) {
+      setDialString(dialString);
+      throw error;
+    }
+  }
+
+  return {
+    store,
+    pressKey,
+    longPressKey,
+    appendPostDial,
+    pasteNumber: (text) => enterNumber(store.getState().dialString, text),
+    setNumber: (text) => enterNumber('', text),
+    deleteLastCharacter: () => void setDialString(store.getState().dialString.slice(0, -1)),
+    clearNumber: () => void setDialString(''),
+    pressCall,
+    dismissSpeedDialOffer: () => store.setState({ unassignedDigit: null }),
+  };
+}
