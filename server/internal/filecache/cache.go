@@ -131,6 +131,9 @@ func (c *Cache) refreshFile(ctx context.Context, community openapi.Community, pa
 		}
 	}
 	c.recordVerification(path, fileInfo)
+	if err := c.removeOldFiles(community.ID, path); err != nil {
+		c.logger.Warn("cannot remove old cache files", "error", err)
+	}
 	return nil
 }
 

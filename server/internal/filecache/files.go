@@ -47,9 +47,6 @@ func (c *Cache) rebuildFile(ctx context.Context, community openapi.Community, pa
 	if err := os.MkdirAll(c.directory, directoryMode); err != nil {
 		return err
 	}
-	if err := c.removeOldFiles(community.ID); err != nil {
-		c.logger.Warn("cannot remove old cache files", "error", err)
-	}
 	temporaryFile, err := os.CreateTemp(c.directory, filepath.Base(path)+".*.tmp")
 	if err != nil {
 		return err
@@ -70,7 +67,7 @@ func (c *Cache) rebuildFile(ctx context.Context, community openapi.Community, pa
 
 // removeOldFiles removes the earlier versions and abandoned temporary files of communityID. It
 // keeps files newer than refreshTimeout, which a concurrent refresh may still need.
-func (c *Cache) removeOldFiles(communityID string) error {
+func (c *Cache) removeOldFiles(communityID, currentPath string) error {
 	names, err := fs.Glob(os.DirFS(c.directory), communityID+".*"+fileExtension+"*")
 	if err != nil {
 		return err
@@ -78,7 +75,7 @@ func (c *Cache) removeOldFiles(communityID string) error {
 	for _, name := range names {
 		path := filepath.Join(c.directory, name)
 		fileInfo, err := os.Stat(path)
-		if err == nil && time.Since(fileInfo.ModTime()) > refreshTimeout {
+		if err == nil && path != currentPath && time.Since(fileInfo.ModTime()) > refreshTimeout {
 			err = os.Remove(path)
 		}
 		if err != nil && !errors.Is(err, fs.ErrNotExist) {

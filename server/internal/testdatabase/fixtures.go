@@ -36,3 +36,16 @@ func (d *Database) AddPublishedCommunity(communityID string, listingCount int) {
 	d.AddListings(communityID, listingCount)
 	d.PublishCommunity(communityID)
 }
+
+// RenameListing changes the display name of a draft.
+func (d *Database) RenameListing(listingID, displayName string) {
+	d.tb.Helper()
+	d.Exec("UPDATE listings SET display_name = $2 WHERE id = $1", listingID, displayName)
+}
+
+// AddNotice inserts an event that is visible at once.
+func (d *Database) AddNotice(communityID, noticeID string) {
+	d.tb.Helper()
+	d.Exec("INSERT INTO notices (id, community_id, kind, title) VALUES ($1, $2, 'event', 'Blood drive')",
+		noticeID, communityID)
+}
