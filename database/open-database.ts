@@ -23,8 +23,12 @@ export interface OpenDatabase {
 }
 
 // auto_vacuum takes effect only if it is set before the first write, which journal_mode is.
-const WRITER_PRAGMAS = 'PRAGMA auto_vacuum = INCREMENTAL; PRAGMA synchronous = NORMAL';
-const BUSY_TIMEOUT_MS = 5000;
+const WRITER_PRAGMAS = `
+  PRAGMA auto_vacuum = INCREMENTAL;
+  PRAGMA synchronous = NORMAL;
+  PRAGMA journal_size_limit = 0`;
+
+export const BUSY_TIMEOUT_MS = 5000;
 
 /** Opens and migrates a database. If that fails, no connection stays open. */
 export async function openDatabase(

@@ -7,8 +7,6 @@ export type DirectoryErrorCode =
   | 'limitExceeded'
   | 'diskFull'
   | 'cancelled'
-  /** The database was corrupt and is now empty. */
-  | 'databaseReset'
   | 'queryTooLong';
 
 export class DirectoryError extends Error {

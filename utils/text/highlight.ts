@@ -1,13 +1,9 @@
+import type { TextRange } from '@/types/ui.types';
+
 import { toKeypadDigits } from './keypad';
 import { normalizeText } from './normalize';
 import type { SearchQuery } from './search-query';
 import { COMPOUND_WORD, WORD_JOINER } from './words';
-
-/** UTF-16 indexes in the original text. `end` is exclusive. */
-export interface TextRange {
-  start: number;
-  end: number;
-}
 
 interface LocatedText {
   normalizedText: string;

@@ -25,6 +25,13 @@ export interface SearchTarget {
   phoneDigits: readonly string[];
 }
 
+export interface SearchOperators<Condition> {
+  matchWordPrefix(prefix: string): Condition;
+  matchPhoneDigits(digits: string): Condition;
+  matchAll(conditions: Condition[]): Condition;
+  matchAny(conditions: Condition[]): Condition;
+}
+
 function getPhoneDigits(words: readonly string[]): string | null {
   const text = words.join('');
   return text.length >= MIN_PHONE_DIGITS && DIGITS_ONLY.test(text) ? text : null;
@@ -43,15 +50,26 @@ export function parseSearchQuery(text: string): SearchQuery {
   };
 }
 
-/** The search rule, for data that is not in the directory's index. */
-export function matchesSearchQuery(query: SearchQuery, target: SearchTarget): boolean {
-  const matchesWord = (prefix: string): boolean =>
-    target.words.some((word) => word.startsWith(prefix));
-  const matchesPhone = (digits: string | null): boolean =>
-    digits !== null && target.phoneDigits.some((phoneDigits) => phoneDigits.includes(digits));
-  const matchesToken = (token: SearchToken): boolean =>
-    token.words.every(matchesWord) || matchesPhone(token.phoneDigits);
+/** The search rule, in terms of `operators`. Requires a query that has tokens. */
+export function applySearchRule<Condition>(
+  query: SearchQuery,
+  { matchWordPrefix, matchPhoneDigits, matchAll, matchAny }: SearchOperators<Condition>,
+): Condition {
+  const addPhoneAlternative = (condition: Condition, digits: string | null): Condition =>
+    digits === null ? condition : matchAny([condition, matchPhoneDigits(digits)]);
+  const tokenConditions = query.tokens.map((token) =>
+    addPhoneAlternative(matchAll(token.words.map(matchWordPrefix)), token.phoneDigits),
+  );
+  return addPhoneAlternative(matchAll(tokenConditions), query.phoneDigits);
+}
 
+/** Applies the search rule to data that is not in the directory's index. */
+export function matchesSearchQuery(query: SearchQuery, target: SearchTarget): boolean {
   if (query.tokens.length === 0) return false;
-  return query.tokens.every(matchesToken) || matchesPhone(query.phoneDigits);
+  return applySearchRule<boolean>(query, {
+    matchWordPrefix: (prefix) => target.words.some((word) => word.startsWith(prefix)),
+    matchPhoneDigits: (digits) => target.phoneDigits.some((form) => form.includes(digits)),
+    matchAll: (results) => !results.includes(false),
+    matchAny: (results) => results.includes(true),
+  });
 }

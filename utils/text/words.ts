@@ -28,3 +28,8 @@ function expandCompoundWord(compoundWord: string): string[] {
 export function getSearchableWords(text: string): string[] {
   return (normalizeText(text).match(COMPOUND_WORD) ?? []).flatMap(expandCompoundWord);
 }
+
+/** Whether `word` starts with a digit, as a house number or a postal code does. */
+export function isNumericWord(word: string): boolean {
+  return /^\d/.test(word);
+}
