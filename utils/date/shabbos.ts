@@ -3,8 +3,9 @@ import { isSaturday } from 'date-fns/isSaturday';
 import { toJewishDate, type JewishMonthType } from 'jewish-date';
 import { getPosition, getTimes } from 'suncalc';
 
-export interface CommunityLocation {
-  countryCode: string;
+/** A missing field lengthens the rest period, and never shortens it. */
+interface CommunityLocation {
+  countryCode?: string;
   lat?: number;
   lng?: number;
 }
@@ -31,7 +32,7 @@ const MARGIN_AFTER_SUNSET_MS = 72 * MINUTE_MS;
 const NIGHTFALL_ALTITUDE_RADIANS = (-8.5 * Math.PI) / 180;
 
 /** True if the daytime of the civil date `day` is Shabbos or Yom Tov in `countryCode`. */
-export function isRestDay(day: Date, countryCode: string): boolean {
+export function isRestDay(day: Date, countryCode?: string): boolean {
   const festivalDays = countryCode === 'IL' ? ISRAEL_FESTIVAL_DAYS : DIASPORA_FESTIVAL_DAYS;
   const hebrewDate = toJewishDate(day);
   return isSaturday(day) || (festivalDays[hebrewDate.monthName] ?? []).includes(hebrewDate.day);
