@@ -23,7 +23,7 @@ const DEFAULT_PREFERENCES: Omit<Preferences, 'language'> = {
 
 export interface PreferencesService {
   store: StoreApi<Preferences>;
-  /** Never rejects: a value that cannot be read keeps its default. */
+  /** Reads the storage once. Never rejects: a value that cannot be read keeps its default. */
   loadPreferences(): Promise<void>;
   /** Applies `changes` at once. If they cannot be saved, restores the saved values and rejects. */
   updatePreferences(changes: Partial<Preferences>): Promise<void>;
@@ -49,6 +49,7 @@ export function createPreferencesService({
   let savedPreferences: Preferences = { ...DEFAULT_PREFERENCES, language: locale.getLanguage() };
   const store = createStore<Preferences>(() => savedPreferences);
   const enqueueSave = createSerialQueue();
+  let loadPromise: Promise<void> | undefined;
 
   async function applyLanguage(): Promise<void> {
     const { language } = store.getState();
@@ -56,7 +57,7 @@ export function createPreferencesService({
     if (i18n.language !== language) await i18n.changeLanguage(language);
   }
 
-  async function loadPreferences(): Promise<void> {
+  async function readPreferences(): Promise<void> {
     try {
       const json = await keyValueStorage.getItem(PREFERENCES_KEY);
       savedPreferences = { ...savedPreferences, ...parseValidFields(json ?? '{}') };
@@ -84,5 +85,5 @@ export function createPreferencesService({
     if (changes.language) await applyLanguage();
   }
 
-  return { store, loadPreferences, updatePreferences };
+  return { store, loadPreferences: () => (loadPromise ??= readPreferences()), updatePreferences };
 }

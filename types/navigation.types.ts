@@ -18,6 +18,7 @@ export type RootStackParamList = {
   Communities: undefined;
   BlockedNumbers: undefined;
   SpeedDial: undefined;
+  SpeedDialPicker: { digit: string };
 };
 
 declare global {

@@ -1,0 +1,18 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import type { CallDependencies } from '@/types/dependencies.types';
+
+import { createExternalApps } from './external-apps.adapter';
+import { createHaptics } from './haptics.adapter';
+import { createLocale } from './locale.adapter';
+import { createTelecom } from './telecom.adapter';
+
+export function createCallDependencies(): CallDependencies {
+  return {
+    telecom: createTelecom(),
+    keyValueStorage: AsyncStorage,
+    locale: createLocale(),
+    haptics: createHaptics(),
+    externalApps: createExternalApps(),
+  };
+}
