@@ -1,0 +1,45 @@
+import '@expo/metro-runtime';
+
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { registerRootComponent } from 'expo';
+import { createRoot } from 'react-dom/client';
+
+import { createBackend } from '@/adapters/backend.adapter';
+import { createServices, type Services } from '@/services/create-services';
+
+import { simulateNetwork } from './backend/simulate-network';
+import { DevPanel } from './preview/dev-panel';
+import { emulateFontScale } from './preview/font-scale';
+import { Preview } from './preview/preview';
+import { createPreviewPhone } from './preview/preview-phone';
+import type { FakePhone } from './stand-ins/fake-phone';
+import { createWasmSqlite } from './stand-ins/wasm-sqlite';
+
+declare global {
+  /** For Playwright and the browser's console. */
+  var phone: FakePhone;
+  var services: Services;
+}
+
+const parameters = new URLSearchParams(location.search);
+const apiUrl = parameters.get('api') ?? process.env.EXPO_PUBLIC_API_URL;
+if (!apiUrl) throw new Error('set EXPO_PUBLIC_API_URL or the "api" query parameter');
+
+const fontScale = Number(parameters.get('fontScale') ?? 1);
+if (fontScale !== 1) emulateFontScale(fontScale);
+
+globalThis.phone = createPreviewPhone();
+globalThis.services = createServices({
+  ...phone,
+  backend: simulateNetwork(createBackend(apiUrl), phone.network),
+  keyValueStorage: AsyncStorage,
+  sqlite: createWasmSqlite(),
+});
+
+registerRootComponent(() => <Preview phone={phone} services={services} />);
+
+if (parameters.get('panel') !== 'off') {
+  // <body> is the phone's screen, so the panel is its sibling.
+  const panel = document.documentElement.appendChild(document.createElement('aside'));
+  createRoot(panel).render(<DevPanel phone={phone} services={services} />);
+}

@@ -1,0 +1,41 @@
+import { Dimensions, type TextProps } from 'react-native';
+
+interface Fiber {
+  return: Fiber | null;
+  memoizedProps: TextProps | null;
+}
+
+/** Returns the scaling limit of the `Text` that rendered `element`. Only React's props hold it. */
+function getMaxScale(element: HTMLElement): number {
+  const fiber: Fiber | undefined = Object.entries(element).find(([key]) =>
+    key.startsWith('__reactFiber'),
+  )?.[1];
+  const ancestors = [fiber?.return, fiber?.return?.return, fiber?.return?.return?.return];
+  const limits = ancestors
+    .map((ancestor) => ancestor?.memoizedProps)
+    .map((props) =>
+      props?.allowFontScaling === false ? 1 : (props?.maxFontSizeMultiplier ?? Infinity),
+    );
+  return Math.min(...limits);
+}
+
+/** Imitates Android's text size setting, which react-native-web lacks. */
+export function emulateFontScale(fontScale: number): void {
+  function scaleText(): void {
+    for (const element of document.querySelectorAll<HTMLElement>('[style*="font-size"]')) {
+      for (const property of ['fontSize', 'lineHeight'] as const) {
+        const size = element.style[property];
+        if (!size.endsWith('px')) continue;
+        element.style[property] = `calc(${size} * ${Math.min(fontScale, getMaxScale(element))})`;
+      }
+    }
+  }
+
+  Dimensions.get('window').fontScale = fontScale;
+  Dimensions.addEventListener('change', ({ window }) => (window.fontScale = fontScale));
+  new MutationObserver(scaleText).observe(document.body, {
+    subtree: true,
+    childList: true,
+    attributeFilter: ['style'],
+  });
+}
