@@ -18,7 +18,7 @@ export interface DialPadState {
   unassignedDigit: KeypadDigit | null;
 }
 
-/** The field is unchanged unless the result is `entered`. */
+/** Nothing is entered unless the result is `entered`. */
 export type EntryResult = 'entered' | 'noNumber' | 'tooLong';
 
 /** The number field and its keys, which the touch pad and a hardware keypad share. */
@@ -28,10 +28,10 @@ export interface DialPadService {
   /** Types `digit` where its long-press action does not apply. Rejects if its call fails. */
   longPressKey(digit: KeypadDigit): Promise<void>;
   appendPostDial(action: 'pause' | 'wait'): void;
-  /** Appends the first number in `text`. */
-  pasteNumber(text: string): EntryResult;
-  /** Replaces the field with the first number in `text`, which may be a `tel:` URI. */
-  setNumber(text: string): EntryResult;
+  /** Appends the first number in `text`, which is pasted text or a `tel:` URI. */
+  enterNumber(text: string): EntryResult;
+  /** Like `enterNumber`, in an emptied field. */
+  replaceNumber(text: string): EntryResult;
   deleteLastCharacter(): void;
   clearNumber(): void;
   /**
@@ -59,28 +59,29 @@ export function createDialPadService({
 }: DialPadServiceOptions): DialPadService {
   const store = createStore<DialPadState>(() => ({ dialString: '', unassignedDigit: null }));
 
-  function setDialString(dialString: string): EntryResult {
-    if (dialString.length > MAX_DIAL_STRING_LENGTH) return 'tooLong';
+  function setDialString(dialString: string): void {
     store.setState({ dialString });
+  }
+
+  function appendText(text: string): EntryResult {
+    const dialString = store.getState().dialString + text;
+    if (dialString.length > MAX_DIAL_STRING_LENGTH) return 'tooLong';
+    setDialString(dialString);
     return 'entered';
   }
 
-  function appendCharacter(character: string): void {
-    setDialString(store.getState().dialString + character);
-  }
-
-  function enterNumber(prefix: string, text: string): EntryResult {
+  function enterNumber(text: string): EntryResult {
     const dialString = toDialString(text, regions.getHomeRegion());
-    return dialString ? setDialString(prefix + dialString) : 'noNumber';
+    return dialString ? appendText(dialString) : 'noNumber';
   }
 
   function pressKey(digit: KeypadDigit): void {
-    appendCharacter(digit);
+    appendText(digit);
     runDetached('play key tone', telecom.playKeyTone(digit));
   }
 
   function appendPostDial(action: 'pause' | 'wait'): void {
-    appendCharacter(action === 'pause' ? PAUSE_CHARACTER : WAIT_CHARACTER);
+    appendText(action === 'pause' ? PAUSE_CHARACTER : WAIT_CHARACTER);
   }
 
   async function callSpeedDial(digit: KeypadDigit): Promise<void> {
@@ -97,7 +98,7 @@ export function createDialPadService({
     // In a service code, a slowly pressed * or # must stay itself.
     const isAfterNumber = /^\+?\d/.test(dialString);
 
-    if (action === 'plus') appendCharacter('+');
+    if (action === 'plus') appendText('+');
     else if (action === 'voicemail' && dialString === '') await dialer.callVoicemail();
     else if (action === 'speedDial' && dialString === '') await callSpeedDial(digit);
     else if ((action === 'pause' || action === 'wait') && isAfterNumber) appendPostDial(action);
@@ -107,7 +108,7 @@ export function createDialPadService({
   async function recallLastNumber(): Promise<'recalled' | 'noLastNumber'> {
     const number = (await callLog.getLastDialedNumber()) ?? dialer.getLastDialString();
     if (!number) return 'noLastNumber';
-    if (store.getState().dialString === '') enterNumber('', number);
+    if (store.getState().dialString === '') enterNumber(number);
     return 'recalled';
   }
 
@@ -130,10 +131,13 @@ export function createDialPadService({
     pressKey,
     longPressKey,
     appendPostDial,
-    pasteNumber: (text) => enterNumber(store.getState().dialString, text),
-    setNumber: (text) => enterNumber('', text),
-    deleteLastCharacter: () => void setDialString(store.getState().dialString.slice(0, -1)),
-    clearNumber: () => void setDialString(''),
+    enterNumber,
+    replaceNumber(text) {
+      setDialString('');
+      return enterNumber(text);
+    },
+    deleteLastCharacter: () => setDialString(store.getState().dialString.slice(0, -1)),
+    clearNumber: () => setDialString(''),
     pressCall,
     dismissSpeedDialOffer: () => store.setState({ unassignedDigit: null }),
   };

@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+
+import { Row } from '@/components/ui/row';
+import { useDialPadState } from '@/hooks/dial-pad/use-dial-pad-state';
+import {
+  useEditOptions,
+  usePartyOptions,
+  type NumberOption,
+} from '@/hooks/dial-pad/use-number-options';
+
+interface OptionRowsProps {
+  options: NumberOption[];
+  onOptionPress?(): void;
+}
+
+function OptionRows({ options, onOptionPress }: OptionRowsProps): ReactNode {
+  return options.map(({ label, detail, icon, onPress }, index) => (
+    <Row
+      key={label}
+      size="picker"
+      title={label}
+      subtitle={detail}
+      icon={icon}
+      aria-label={label}
+      accessibilityHint={detail}
+      hasDivider={index < options.length - 1}
+      onPress={() => {
+        onOptionPress?.();
+        onPress();
+      }}
+    />
+  ));
+}
+
+/** What can be done with a typed number that matches no one. */
+export function PartyOptions(): ReactNode {
+  return <OptionRows options={usePartyOptions(useDialPadState('dialString'))} />;
+}
+
+export function AllNumberOptions({ onOptionPress }: { onOptionPress(): void }): ReactNode {
+  const dialString = useDialPadState('dialString');
+  const options = [...useEditOptions(dialString), ...usePartyOptions(dialString)];
+  return <OptionRows options={options} onOptionPress={onOptionPress} />;
+}
