@@ -1,0 +1,113 @@
+package sheet
+
+import (
+	"cmp"
+	"slices"
+	"strings"
+	"unicode"
+
+	"kolkehila.app/server/internal/listing"
+)
+
+// sourceFieldsByField lists the columns from which a field can be assembled.
+var sourceFieldsByField = map[listing.Field][]listing.Field{
+	listing.FieldName:   {listing.FieldName, fieldFirstName, listing.FieldLastName, fieldCompany, listing.FieldHebrewName},
+	listing.FieldStreet: {fieldHouseNumber, fieldApartment},
+	listing.FieldPhone:  listing.PhoneFields,
+}
+
+// Countries that write the house number after the street.
+var streetFirstCountries = []string{"IL", "BE", "CH", "AR", "MX", "DE", "AT", "NL", "BR", "IT", "ES"}
+
+// readValues assembles the fields of one listing. Numbers of one field keep their column order.
+func (h *header) readValues(row record, countryCode string) (listing.Values, []listing.Problem) {
+	values := make(listing.Values, len(h.fields))
+	for index, field := range h.fields {
+		if cell := row.getCell(index); field != "" && !isBlank(cell) {
+			values[field] = joinParts("\n", values[field], strings.TrimSpace(cell))
+		}
+	}
+	values[listing.FieldStreet] = assembleStreet(values, countryCode)
+
+	personName, companyName := assemblePersonName(values), values[fieldCompany]
+	values[listing.FieldName] = cmp.Or(personName, companyName, values[listing.FieldHebrewName])
+	if companyName == "" {
+		return values, nil
+	}
+	if personName == "" || listing.IsBusiness(values) {
+		values[listing.FieldName], values[listing.FieldLastName] = companyName, ""
+		values[listing.FieldKind] = cmp.Or(values[listing.FieldKind], string(listing.KindBusiness))
+	}
+	if personName == "" || personName == companyName {
+		return values, nil
+	}
+	return values, []listing.Problem{{Field: fieldCompany, IsWarning: true,
+		Message: "This row names a person and a business. It is listed as " + listing.Quote(values[listing.FieldName]) + "."}}
+}
+
+func assemblePersonName(values listing.Values) string {
+	name, firstName := values[listing.FieldName], values[fieldFirstName]
+	switch {
+	case name == "":
+		return joinParts(" ", firstName, values[listing.FieldLastName])
+	case values[listing.FieldLastName] == "" && firstName != "" && !containsWords(name, firstName):
+		// Beside "First name", a column headed "Name" holds the family name.
+		return firstName + " " + name
+	default:
+		return name
+	}
+}
+
+func assembleStreet(values listing.Values, countryCode string) string {
+	street, houseNumber, apartment := values[listing.FieldStreet], values[fieldHouseNumber], values[fieldApartment]
+	if street == "" {
+		return ""
+	}
+	if slices.Contains(streetFirstCountries, countryCode) {
+		street = joinParts(" ", street, houseNumber)
+	} else {
+		street = joinParts(" ", houseNumber, street)
+	}
+	switch {
+	case apartment == "" || !unicode.IsDigit(rune(apartment[0])) || strings.Contains(apartment, " "):
+		return joinParts(", ", street, apartment)
+	case countryCode == "IL":
+		return street + "/" + apartment
+	default:
+		return street + " #" + apartment
+	}
+}
+
+// hasFirstNamesUnderName reports whether the name column never includes the last name beside it.
+func (h *header) hasFirstNamesUnderName(records []record) bool {
+	nameIndex, lastNameIndex := slices.Index(h.fields, listing.FieldName), slices.Index(h.fields, listing.FieldLastName)
+	// In the template, "name" is the whole name by definition.
+	if nameIndex < 0 || lastNameIndex < 0 || h.hasColumn(fieldFirstName) ||
+		h.cells[lastNameIndex] == string(listing.FieldLastName) {
+		return false
+	}
+	hasPair := false
+	for _, row := range records {
+		name, lastName := row.getCell(nameIndex), row.getCell(lastNameIndex)
+		if isBlank(name) || isBlank(lastName) {
+			continue
+		}
+		if containsWords(name, lastName) {
+			return false
+		}
+		hasPair = true
+	}
+	return hasPair
+}
+
+func containsWords(text, part string) bool {
+	words := listing.FoldWords(text)
+	return !slices.ContainsFunc(listing.FoldWords(part), func(word string) bool { return !slices.Contains(words, word) })
+}
+
+func joinParts(separator, first, second string) string {
+	if first == "" || second == "" {
+		return first + second
+	}
+	return first + separator + second
+}
