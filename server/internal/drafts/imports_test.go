@@ -1,0 +1,234 @@
+package drafts_test
+
+import (
+	"strings"
+	"testing"
+
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"kolkehila.app/server/internal/drafts"
+	"kolkehila.app/server/internal/importplan"
+	"kolkehila.app/server/internal/listing"
+	"kolkehila.app/server/internal/sheet"
+	"kolkehila.app/server/internal/testdatabase"
+)
+
+const header = "id,name,phone,street,unlisted,hide_address\n"
+
+type fixture struct {
+	tb        testing.TB
+	db        *testdatabase.Database
+	store     *drafts.Store
+	community drafts.Community
+}
+
+func newFixture(tb testing.TB) *fixture {
+	db := testdatabase.New(tb)
+	db.AddCommunity("monsey")
+	store := drafts.NewStore(db.GORM)
+	community, err := store.FindCommunity(tb.Context(), "monsey")
+	require.NoError(tb, err)
+	return &fixture{tb: tb, db: db, store: store, community: community}
+}
+
+// reset lets the cases of a table share one database.
+func (f *fixture) reset(tb testing.TB) {
+	f.tb = tb
+	f.db.Exec("DELETE FROM listings; DELETE FROM former_listings; DELETE FROM imports")
+}
+
+func (f *fixture) importFile(content string) *importplan.Plan {
+	source := sheet.Parse([]byte(content), "US")
+	require.Empty(f.tb, source.Errors)
+	plan, err := f.store.ApplyImport(f.tb.Context(), f.community, drafts.ImportRequest{Sheet: source})
+	require.NoError(f.tb, err)
+	return plan
+}
+
+func (f *fixture) undoImport() *importplan.Plan {
+	lastImport, err := f.store.FindLastImport(f.tb.Context(), "monsey")
+	require.NoError(f.tb, err)
+	plan, err := f.store.UndoImport(f.tb.Context(), f.community, lastImport.ID)
+	require.NoError(f.tb, err)
+	return plan
+}
+
+func (f *fixture) listListings() []*listing.Listing {
+	listings, err := f.store.ListListings(f.tb.Context(), "monsey")
+	require.NoError(f.tb, err)
+	return listings
+}
+
+func (f *fixture) findID(name string) string {
+	return testdatabase.QueryValue[string](f.db, "SELECT id FROM listings WHERE display_name = $1", name)
+}
+
+// readPublicText returns everything that a publish would reveal.
+func (f *fixture) readPublicText() string {
+	return testdatabase.QueryValue[string](f.db, "SELECT coalesce(string_agg(document, ''), '') FROM listing_documents")
+}
+
+func countChanges(plan *importplan.Plan) []int {
+	return []int{len(plan.Added), len(plan.Changed), len(plan.Removed), plan.UnchangedCount}
+}
+
+func TestImportReportsAddedChangedRemovedAndUnchanged(t *testing.T) {
+	f := newFixture(t)
+	f.importFile(header + "1,Same,8455550101\n2,Moves,8455550102\n3,Leaves,8455550103")
+
+	plan := f.importFile(header + "1,Same,8455550101\n2,Moves,8455550102,1 Oak\n4,Arrives,8455550104\n5,Joins,8455550105")
+
+	assert.Equal(t, []int{2, 1, 1, 1}, countChanges(plan))
+}
+
+func TestImportKeepsListingIDs(t *testing.T) {
+	f := newFixture(t)
+	for name, testCase := range map[string]struct{ content, newName string }{
+		"same id, everything else new": {header + "1,David Rose,8455550199,2 Elm", "David Rose"},
+		"no id column":                 {"name,phone\nLeah Gross,8455550102\nDovid Rosen,8455550101", "Dovid Rosen"},
+		"renumbered rows":              {header + "1,Leah Gross,8455550102\n2,Dovid Rosen,8455550101", "Dovid Rosen"},
+		"no id, new number":            {header + ",Dovid Rosen,8455550199,1 Oak", "Dovid Rosen"},
+		"no id, corrected name":        {header + ",David Rosen,8455550101,1 Oak", "David Rosen"},
+		"no id, last name first":       {header + ",\"ROSEN, Dovid\",8455550199,2 Elm", "ROSEN, Dovid"},
+		"a relative shares the number": {header + ",Sara Rosen,8455550101,1 Oak\n,Dovid Rosen,8455550101", "Dovid Rosen"},
+	} {
+		t.Run(name, func(t *testing.T) {
+			f.reset(t)
+			f.importFile(header + "1,Dovid Rosen,8455550101,1 Oak\n2,Leah Gross,8455550102")
+			expectedID := f.findID("Dovid Rosen")
+
+			f.importFile(testCase.content)
+
+			assert.Equal(t, expectedID, f.findID(testCase.newName))
+		})
+	}
+}
+
+func TestImportGivesAReturningListingItsID(t *testing.T) {
+	f := newFixture(t)
+	f.importFile(header + ",Dovid Rosen,8455550101")
+	expectedID := f.findID("Dovid Rosen")
+	f.importFile(header + ",Leah Gross,8455550102")
+
+	f.importFile(header + ",Dovid Rosen,8455550101")
+
+	assert.Equal(t, expectedID, f.findID("Dovid Rosen"))
+}
+
+func TestImportNeverPublishesWhatWasPrivate(t *testing.T) {
+	f := newFixture(t)
+	const stranger = "9,Leah Gross,8455550102,5 Elm"
+	for name, laterFiles := range map[string][]string{
+		"the file says no":                {"1,Dovid Rosen,8455550101,1 Oak,no,no"},
+		"the file has no ids":             {",Dovid Rosen,8455550199,1 Oak"},
+		"the rows are renumbered":         {"1,Leah Gross,8455550102\n2,Dovid Rosen,8455550101,1 Oak"},
+		"renumbered and renamed":          {"1,Leah Gross,8455550102\n2,Rabbi D. Rosen,8455550101,1 Oak"},
+		"the row is duplicated":           {"1,Dovid Rosen,8455550101,1 Oak\n2,Dovid Rosen,8455550101,1 Oak"},
+		"the row is split in two":         {",Mr Rosen,8455550101,1 Oak\n,Mrs Rosen,8455550101,1 Oak"},
+		"drops out and returns":           {stranger, stranger + "\n,Dovid Rosen,8455550101,1 Oak"},
+		"returns under a new id":          {stranger, "7,Dovid Rosen,8455550199,1 Oak"},
+		"returns after its id was reused": {"1,Leah Gross,8455550102", "1,Leah Gross,8455550102\n2,Dovid Rosen,8455550101,1 Oak"},
+	} {
+		for flags, privateText := range map[string]string{"yes,": "Rosen", ",yes": "1 Oak"} {
+			t.Run(name+" "+privateText, func(t *testing.T) {
+				f.reset(t)
+				f.importFile(header + "1,Dovid Rosen,8455550101,1 Oak," + flags)
+
+				for _, rows := range laterFiles {
+					f.importFile(header + rows)
+				}
+
+				assert.NotContains(t, f.readPublicText(), privateText)
+			})
+		}
+	}
+}
+
+func TestImportListsARelativeOfAnUnlistedPerson(t *testing.T) {
+	f := newFixture(t)
+	f.importFile(header + ",Dovid Rosen,8455550101,1 Oak,yes")
+
+	f.importFile(header + ",Sara Rosen,8455550101,1 Oak\n,Dovid Rosen,8455550101,1 Oak")
+
+	assert.Contains(t, f.readPublicText(), "Sara Rosen")
+}
+
+func TestImportLeavesListedSomeoneWhomAnEditorListedAgain(t *testing.T) {
+	f := newFixture(t)
+	f.importFile(header + ",Dovid Rosen,8455550101,1 Oak,yes")
+	f.db.Exec("UPDATE listings SET is_unlisted = false")
+
+	f.importFile(header + ",Dovid Rosen,8455550101,2 Elm")
+
+	assert.Contains(t, f.readPublicText(), "Dovid Rosen")
+}
+
+func TestImportKeepsFieldsThatTheFileHasNoColumnFor(t *testing.T) {
+	f := newFixture(t)
+	f.importFile("id,name,phone,street,lat,lng,category,emergency\n1,Ambulance,8455550101,1 Oak,41.1,-74.1,Medical,yes")
+
+	plan := f.importFile("name,phone\nAmbulance,8455550101")
+
+	assert.Equal(t, []int{0, 0, 0, 1}, countChanges(plan))
+}
+
+func TestImportDropsTheCoordinatesOfAPreviousStreet(t *testing.T) {
+	f := newFixture(t)
+	f.importFile("name,phone,street,lat,lng\nDovid,8455550101,1 Oak,41.1,-74.1")
+
+	f.importFile("name,phone,street\nDovid,8455550101,2 Elm")
+
+	assert.Nil(t, f.listListings()[0].Lat)
+}
+
+func TestImportChangesNothingIfAWriteFails(t *testing.T) {
+	f := newFixture(t)
+	f.importFile(header + "1,Dovid Rosen,8455550101")
+	expected := f.listListings()
+	f.db.Exec("ALTER TABLE listing_phones ADD CHECK (e164 <> '+18455550103')")
+	source := sheet.Parse([]byte(header+"2,Leah Gross,8455550102\n3,Sara Adler,8455550103"), "US")
+
+	_, err := f.store.ApplyImport(t.Context(), f.community, drafts.ImportRequest{Sheet: source})
+
+	require.Error(t, err)
+	assert.Equal(t, expected, f.listListings())
+}
+
+func TestImportRefusesASheetWithErrors(t *testing.T) {
+	f := newFixture(t)
+	source := sheet.Parse([]byte("name,phone\nDovid,8455550101\nLeah,"), "US")
+
+	_, err := f.store.ApplyImport(t.Context(), f.community, drafts.ImportRequest{Sheet: source})
+
+	assert.ErrorIs(t, err, drafts.ErrInvalidSheet)
+}
+
+func TestAnExportOfDraftsWrittenInSQLImportsBackUnchanged(t *testing.T) {
+	f := newFixture(t)
+	f.db.AddListings("monsey", 4)
+	f.db.Exec(`
+		UPDATE listings SET display_name = 'Same  Name ', street = '1 Oak', is_unlisted = (id = 'monsey-2');
+		UPDATE listings SET keywords = '{"a, b", c}', postal = '8701', lat = 1/3.0, lng = 0 WHERE id = 'monsey-3';
+		INSERT INTO listing_phones (listing_id, short_code, label) VALUES ('monsey-4', '1221', 'other')`)
+	var exported strings.Builder
+	require.NoError(t, sheet.WriteWorkbook(&exported, f.listListings(), "US"))
+
+	plan := f.importFile(exported.String())
+
+	assert.Equal(t, []int{0, 0, 0, 4}, countChanges(plan))
+}
+
+func TestApplyUploadRefusesAPreviewThatIsOutOfDate(t *testing.T) {
+	f := newFixture(t)
+	upload := drafts.Upload{Content: []byte(header + "1,Dovid Rosen,8455550101")}
+	require.NoError(t, f.store.CreateUpload(t.Context(), f.community, &upload))
+	f.db.AddListings("monsey", 1)
+
+	_, err := f.store.ApplyUpload(t.Context(), f.community, upload.ID, "editor")
+
+	require.ErrorIs(t, err, drafts.ErrStale)
+	refreshed, err := f.store.FindUpload(t.Context(), "monsey", upload.ID)
+	require.NoError(t, err)
+	assert.Equal(t, 1, refreshed.Preview.Removed.TotalCount)
+}

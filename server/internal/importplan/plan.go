@@ -1,0 +1,141 @@
+// Package importplan decides how a spreadsheet, or the undoing of one, changes a community's
+// drafts. It does no I/O.
+package importplan
+
+import (
+	"crypto/sha256"
+	"encoding/hex"
+	"slices"
+
+	"kolkehila.app/server/internal/listing"
+	"kolkehila.app/server/internal/sheet"
+)
+
+// State is what a community holds before a plan is applied.
+type State struct {
+	CountryCode string
+	Current     []*listing.Listing
+	// Former holds the identities of listings that earlier plans removed.
+	Former []*listing.Listing
+}
+
+// Change has no Before for an added listing and no After for a removed one.
+// An added listing has an ID only if it had one before.
+type Change struct {
+	RowNumber int
+	Before    *listing.Listing
+	After     *listing.Listing
+}
+
+// Plan turns the current drafts into the intended ones.
+type Plan struct {
+	Added, Changed, Removed []Change
+	UnchangedCount          int
+	// KeptPrivate are the rows that stay unlisted, or keep a hidden address, although the file
+	// does not say so. Each is also added, changed or unchanged.
+	KeptPrivate []Change
+}
+
+// New plans the import of source, which replaces all current listings. It modifies neither argument.
+func New(source *sheet.Sheet, state State) *Plan {
+	rows := make([]*identity, len(source.Rows))
+	usedExternalIDs := map[string]bool{}
+	for index, row := range source.Rows {
+		rows[index] = newIdentity(row.Listing)
+		usedExternalIDs[row.Listing.ExternalID] = true
+	}
+	current, former := newIdentities(state.Current), newIdentities(state.Former)
+	for _, candidate := range former {
+		candidate.isFormer = true
+	}
+	candidates := slices.Concat(current, former)
+	matchIdentities(rows, candidates, state.CountryCode)
+	privacy := newPrivacyIndex(candidates, rows)
+
+	plan := &Plan{}
+	for index, row := range rows {
+		change := Change{RowNumber: source.Rows[index].Number, After: new(*row.listing)}
+		if row.match != nil {
+			inheritIDs(change.After, row.match.listing, usedExternalIDs)
+			inheritPrivacy(change.After, row.match.listing)
+		}
+		if row.match != nil && !row.match.isFormer {
+			change.Before = row.match.listing
+			keepAbsentFields(change.After, change.Before, source.Fields)
+		}
+		privacy.protect(change)
+		if change.After.IsUnlisted != row.listing.IsUnlisted || change.After.IsAddressHidden != row.listing.IsAddressHidden {
+			plan.KeptPrivate = append(plan.KeptPrivate, change)
+		}
+		if change.Before != nil && isUnchanged(change, state.CountryCode) {
+			plan.UnchangedCount++
+		} else {
+			plan.add(change)
+		}
+	}
+	for _, candidate := range current {
+		if candidate.match == nil {
+			plan.add(Change{Before: candidate.listing})
+		}
+	}
+	return plan
+}
+
+func (p *Plan) add(change Change) {
+	switch {
+	case change.Before == nil:
+		p.Added = append(p.Added, change)
+	case change.After == nil:
+		p.Removed = append(p.Removed, change)
+	default:
+		p.Changed = append(p.Changed, change)
+	}
+}
+
+// isUnchanged also accepts the draft as an export would bring it back, because parsing normalizes
+// text that was written in psql, such as a repeated space.
+func isUnchanged(change Change, countryCode string) bool {
+	if len(listing.FindChangedFields(change.Before, change.After)) == 0 {
+		return true
+	}
+	return len(listing.FindChangedFields(listing.NormalizeText(change.Before, countryCode), change.After)) == 0
+}
+
+// ListChanges returns the added, changed and removed listings.
+func (p *Plan) ListChanges() []Change {
+	return slices.Concat(p.Added, p.Changed, p.Removed)
+}
+
+// ComputeChecksum returns a digest that differs between plans with different effects.
+func (p *Plan) ComputeChecksum() string {
+	digest := sha256.New()
+	for _, change := range p.ListChanges() {
+		digest.Write([]byte(listing.ComputeChecksum(change.Before) + ">" + listing.ComputeChecksum(change.After) + "\n"))
+	}
+	return hex.EncodeToString(digest.Sum(nil))
+}
+
+// ListFormerListings returns the identities to remember for State.Former. A private listing that
+// the plan overwrites with what may be another person is included, without its ids.
+func (p *Plan) ListFormerListings() []*listing.Listing {
+	var former []*listing.Listing
+	for _, change := range p.Removed {
+		former = append(former, copyIdentifyingFields(change.Before))
+	}
+	for _, change := range p.Changed {
+		if change.Before.IsPrivate() && !hasCommonKey(change.Before, change.After, (*identity).listWeakKeys) {
+			overwritten := copyIdentifyingFields(change.Before)
+			overwritten.ID, overwritten.ExternalID = "", ""
+			former = append(former, overwritten)
+		}
+	}
+	return former
+}
+
+func copyIdentifyingFields(source *listing.Listing) *listing.Listing {
+	return &listing.Listing{
+		ID: source.ID, ExternalID: source.ExternalID,
+		DisplayName: source.DisplayName, Street: source.Street, Phones: source.Phones,
+		IsUnlisted: source.IsUnlisted, IsAddressHidden: source.IsAddressHidden,
+	}
+}
