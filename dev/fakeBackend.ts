@@ -3,9 +3,10 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { components } from '@/types/api.generated';
 import type { Backend, DownloadOptions, LiveListener, LiveMessage } from '@/types/backend.types';
 import { BackendError } from '@/utils/backend-error';
+import { formatCommunityId } from '@/utils/community/community-text';
+import { formatHexadecimal } from '@/utils/hexadecimal';
 
 import {
-  computeSha256,
   encodeDirectoryFile,
   type FileFault,
   type PublishedDirectory,
@@ -54,7 +55,7 @@ export interface FakeBackend extends Backend {
 const CHUNK_COUNT = 4;
 
 function createCommunity(id: string): PublishedDirectory['community'] {
-  const name = id.replaceAll('-', ' ').replace(/\b\w/g, (letter) => letter.toUpperCase());
+  const name = formatCommunityId(id);
   return { id, name, region: 'North America', countryCode: 'US', dataVersion: 0 };
 }
 
@@ -110,7 +111,7 @@ export function createFakeBackend(): FakeBackend {
       ...directory.community,
       listingCount: directory.listings.length,
       sizeBytes: bytes.length,
-      sha256: await computeSha256(bytes),
+      sha256: formatHexadecimal(await crypto.subtle.digest('SHA-256', bytes)),
     };
   }
 

@@ -26,8 +26,3 @@ export function encodeDirectoryFile(
   if (fault === 'malformedFile') lines.splice(-1, 1, '{"id":\n');
   return new TextEncoder().encode(lines.join(''));
 }
-
-export async function computeSha256(bytes: Uint8Array<ArrayBuffer>): Promise<string> {
-  const digest = new Uint8Array(await crypto.subtle.digest('SHA-256', bytes));
-  return Array.from(digest, (byte) => byte.toString(16).padStart(2, '0')).join('');
-}

@@ -1,0 +1,91 @@
+import type { Community } from '@/types/directory.types';
+import type { CommunityEntry, CommunityStatus } from '@/types/updates.types';
+
+import { formatCommunityId } from './community-text';
+
+export interface RegionGroup {
+  region: string;
+  entries: CommunityEntry[];
+}
+
+export interface TotalProgress {
+  receivedBytes: number;
+  totalBytes: number;
+  /** Covers downloading and installing, so it reaches 1 only when everything is searchable. */
+  fraction: number;
+}
+
+/** The share of a community's progress that its download makes up; the rest is installation. */
+const DOWNLOAD_SHARE = 0.7;
+
+const PHASES_BY_PRIORITY: CommunityStatus['phase'][] = [
+  'downloading',
+  'installing',
+  'queued',
+  'failed',
+  'waitingForWifi',
+  'downloadNeeded',
+  'updateAvailable',
+  'installed',
+];
+
+/** Describes a selected community that the catalog lacks, so that it can be retried or removed. */
+export function describeUnknownCommunity(id: string): Community {
+  const name = formatCommunityId(id);
+  return {
+    id,
+    name,
+    region: '',
+    countryCode: '',
+    dataVersion: 0,
+    listingCount: 0,
+    sizeBytes: 0,
+    sha256: '',
+  };
+}
+
+/** The region of `homeCountry` comes first, then the regions with the most communities. */
+export function groupByRegion(
+  entries: readonly CommunityEntry[],
+  homeCountry?: string,
+): RegionGroup[] {
+  const homeRegion = entries.find(({ community }) => community.countryCode === homeCountry)
+    ?.community.region;
+  const getRank = (group: RegionGroup): number =>
+    group.region === homeRegion ? entries.length : group.entries.length;
+  return [...new Set(entries.map(({ community }) => community.region))]
+    .map((region) => ({
+      region,
+      entries: entries
+        .filter(({ community }) => community.region === region)
+        .sort((first, second) => first.name.localeCompare(second.name)),
+    }))
+    .sort((first, second) => getRank(second) - getRank(first));
+}
+
+export function sumSizeBytes(entries: readonly CommunityEntry[]): number {
+  return entries.reduce((sum, { community }) => sum + community.sizeBytes, 0);
+}
+
+export function getTotalProgress(entries: readonly CommunityEntry[]): TotalProgress {
+  let receivedBytes = 0;
+  let installedBytes = 0;
+  for (const { community, status } of entries) {
+    if (status.phase === 'downloading') receivedBytes += status.fraction * community.sizeBytes;
+    if (status.phase === 'installing' || status.phase === 'installed') {
+      receivedBytes += community.sizeBytes;
+      installedBytes += (status.phase === 'installing' ? status.fraction : 1) * community.sizeBytes;
+    }
+  }
+  const totalBytes = sumSizeBytes(entries);
+  const completedBytes = installedBytes + DOWNLOAD_SHARE * (receivedBytes - installedBytes);
+  return { receivedBytes, totalBytes, fraction: totalBytes > 0 ? completedBytes / totalBytes : 0 };
+}
+
+/** The status that stands for all of `entries`: the one that most needs the user's attention. */
+export function findLeadingStatus(entries: readonly CommunityEntry[]): CommunityStatus | undefined {
+  const statuses = entries.map(({ status }) => status);
+  return PHASES_BY_PRIORITY.flatMap((phase) =>
+    statuses.filter((status) => status.phase === phase),
+  )[0];
+}
