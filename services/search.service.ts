@@ -1,6 +1,6 @@
 import { MAX_SEARCH_RESULTS } from '@/config/directory-limits';
 import type { SearchRequest, SearchResult, SimilarSearchResult } from '@/types/directory.types';
-import type { ExactMatches, SearchSuggestion } from '@/types/search.types';
+import type { ExactMatches, FurtherMatches, SearchSuggestion } from '@/types/search.types';
 import { reportError } from '@/utils/report-error';
 
 import type { ContactsService } from './contacts/contacts.service';
@@ -13,9 +13,8 @@ const RESERVED_CONTACT_COUNT = 50;
 export interface SearchService {
   /** Contacts have no business type, so a request with one finds none. */
   findExactMatches(request: SearchRequest): Promise<ExactMatches>;
-  findSimilarMatches(request: SearchRequest, matches: ExactMatches): Promise<SimilarSearchResult>;
-  /** For a `request` that found no listing. Resolves with null if no other filter finds one. */
-  findSuggestion(request: SearchRequest): Promise<SearchSuggestion | null>;
+  /** The slower part of a search. `matches` is the result of the same `request`. */
+  findFurtherMatches(request: SearchRequest, matches: ExactMatches): Promise<FurtherMatches>;
 }
 
 interface SearchServiceOptions {
@@ -87,5 +86,16 @@ export function createSearchService({ contacts, listings }: SearchServiceOptions
     return null;
   }
 
-  return { findExactMatches, findSimilarMatches, findSuggestion };
+  async function findFurtherMatches(
+    request: SearchRequest,
+    matches: ExactMatches,
+  ): Promise<FurtherMatches> {
+    const [similar, suggestion] = await Promise.all([
+      findSimilarMatches(request, matches),
+      matches.listings.length === 0 ? findSuggestion(request) : null,
+    ]);
+    return { similar, suggestion };
+  }
+
+  return { findExactMatches, findFurtherMatches };
 }

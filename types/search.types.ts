@@ -1,5 +1,5 @@
 import type { Contact } from './contact.types';
-import type { SearchResult } from './directory.types';
+import type { Listing, SearchResult, SimilarSearchResult } from './directory.types';
 
 /** The selected communities, every installed one, or a single one. */
 export type CommunityScope = 'selected' | 'all' | { communityId: string };
@@ -15,3 +15,23 @@ export interface SearchSuggestion {
   type: 'allTypes' | 'residential' | 'business' | 'allCommunities';
   resultCount: number;
 }
+
+export interface FurtherMatches {
+  similar: SimilarSearchResult | null;
+  suggestion: SearchSuggestion | null;
+}
+
+/** `similar` and `suggestion` are null until they arrive. */
+export interface SearchResults extends FurtherMatches {
+  /** The text that was searched for. */
+  text: string;
+  exact: ExactMatches;
+}
+
+export type SearchGroup = 'contacts' | 'directory' | 'similar';
+
+export type SearchListItem = { key: string } & (
+  | { type: 'header'; group: SearchGroup; resultCount: number; isPartial: boolean }
+  | { type: 'contact'; contact: Contact; isLast: boolean }
+  | { type: 'listing'; listing: Listing; matchedWords?: string[]; isLast: boolean }
+);

@@ -1,8 +1,9 @@
 import { useEffect, useId, type ReactNode } from 'react';
-import { AccessibilityInfo, Keyboard, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Toast } from '@/components/ui/toast';
+import { useKeyboardHeight } from '@/components/ui/use-keyboard-height';
 import { DURATIONS_MS, SPACING } from '@/config/theme';
 import { useTheme } from '@/hooks/use-theme';
 import { useToastState } from '@/hooks/use-toast';
@@ -12,6 +13,7 @@ export function ToastHost(): ReactNode {
   const hostId = useId();
   const { gutter } = useTheme();
   const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardHeight();
   const { toast, bottomOffset, addHost, hideToast } = useToastState((state) => ({
     ...state,
     toast: state.hostIds.at(-1) === hostId ? state.toast : null,
@@ -35,10 +37,7 @@ export function ToastHost(): ReactNode {
     action?.onPress();
   }
 
-  const bottom =
-    insets.bottom +
-    (Keyboard.isVisible() ? (Keyboard.metrics()?.height ?? 0) : bottomOffset) +
-    SPACING.md;
+  const bottom = insets.bottom + Math.max(keyboardHeight, bottomOffset) + SPACING.md;
   return (
     <View style={[styles.host, { left: gutter, right: gutter, bottom }]}>
       <Toast

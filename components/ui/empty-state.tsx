@@ -10,6 +10,7 @@ import { Button } from './button';
 import { Circle } from './circle';
 import { Icon } from './icon';
 import { IconCircle } from './icon-circle';
+import { useKeyboardHeight } from './use-keyboard-height';
 
 const ILLUSTRATION_SIZE = { regular: 176, compact: 88 };
 const MAX_TEXT_WIDTH = 300;
@@ -22,7 +23,8 @@ interface IllustrationProps {
 
 function Illustration({ icon, accent }: IllustrationProps): ReactNode {
   const { colors, isCompact, isLargeText } = useTheme();
-  const size = isCompact || isLargeText ? ILLUSTRATION_SIZE.compact : ILLUSTRATION_SIZE.regular;
+  const isSmall = useKeyboardHeight() > 0 || isCompact || isLargeText;
+  const size = isSmall ? ILLUSTRATION_SIZE.compact : ILLUSTRATION_SIZE.regular;
   return (
     <Circle size={size} backgroundColor={colors.surface} style={{ marginBottom: size / 11 }}>
       <Circle size={size * 0.73} backgroundColor={colors.primaryContainer}>

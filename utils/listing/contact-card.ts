@@ -1,4 +1,9 @@
-import type { ContactAddress, ContactFields, NewContact } from '@/types/contact.types';
+import type {
+  ContactAddress,
+  ContactFields,
+  ContactPhone,
+  NewContact,
+} from '@/types/contact.types';
 import type { Listing } from '@/types/directory.types';
 import type { ContactCard } from '@/types/listing-detail.types';
 import type { Language } from '@/types/preferences.types';
@@ -45,7 +50,7 @@ export function toNewContact(listing: Listing, language: Language): NewContact {
 }
 
 /** A mobile number if there is one, otherwise the first that is neither a fax nor a short code. */
-export function findMessageNumber({ phones }: Pick<ContactCard, 'phones'>): string | null {
+export function findMessageNumber(phones: readonly ContactPhone[]): string | null {
   const candidates = phones
     .map(({ label, number }) => ({ label, ...splitPostDial(toDialString(number) ?? '') }))
     .filter(({ label, number }) => label !== 'fax' && number !== '' && !isShortCode(number));
