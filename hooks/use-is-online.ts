@@ -1,0 +1,5 @@
+import { useConnection } from './use-connection';
+
+export function useIsOnline(): boolean {
+  return useConnection() !== 'none';
+}
