@@ -39,7 +39,10 @@ function createIntentElement(pattern: IntentPattern): AndroidConfig.Manifest.Man
 /** Prebuild can run on a manifest that this plugin has already changed. */
 function appendMissing<Element>(elements: Element[], additions: Element[]): Element[] {
   const existingJson = new Set(elements.map((element) => JSON.stringify(element)));
-  return [...elements, ...additions.filter((element) => !existingJson.has(JSON.stringify(element)))];
+  return [
+    ...elements,
+    ...additions.filter((element) => !existingJson.has(JSON.stringify(element))),
+  ];
 }
 
 const withDialerIntents: ConfigPlugin = (config) =>
@@ -52,7 +55,10 @@ const withDialerIntents: ConfigPlugin = (config) =>
 
     const { manifest } = modConfig.modResults;
     const [firstQuery, ...otherQueries] = manifest.queries;
-    const intent = appendMissing(firstQuery?.intent ?? [], QUERIED_INTENTS.map(createIntentElement));
+    const intent = appendMissing(
+      firstQuery?.intent ?? [],
+      QUERIED_INTENTS.map(createIntentElement),
+    );
     manifest.queries = [{ ...firstQuery, intent }, ...otherQueries];
     return modConfig;
   });

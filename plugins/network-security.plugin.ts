@@ -20,7 +20,7 @@ const SOURCE_SETS = [
 ];
 
 /** Returns null if `apiUrl` is unset. Throws if it is not an HTTP or HTTPS URL. */
-export function parseApiHost(apiUrl: string | undefined): string | null {
+function parseApiHost(apiUrl: string | undefined): string | null {
   if (!apiUrl) {
     return null;
   }
@@ -30,7 +30,10 @@ export function parseApiHost(apiUrl: string | undefined): string | null {
   return new URL(apiUrl).hostname;
 }
 
-function createSecurityConfig(apiHost: string | null, isCleartextPermitted: boolean): XML.XMLObject {
+function createSecurityConfig(
+  apiHost: string | null,
+  isCleartextPermitted: boolean,
+): XML.XMLObject {
   return {
     'network-security-config': {
       'base-config': { $: { cleartextTrafficPermitted: String(isCleartextPermitted) } },

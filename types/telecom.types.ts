@@ -23,14 +23,7 @@ export type CallState =
 
 /** `busy`, `restricted` and `error` are failures; the others are ordinary ends of a call. */
 export type DisconnectCause =
-  | 'local'
-  | 'remote'
-  | 'missed'
-  | 'rejected'
-  | 'busy'
-  | 'restricted'
-  | 'error'
-  | 'other';
+  'local' | 'remote' | 'missed' | 'rejected' | 'busy' | 'restricted' | 'error' | 'other';
 
 /** The `code` property of an error with which a `TelecomModule` function rejects. */
 export type TelecomErrorCode =
