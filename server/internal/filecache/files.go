@@ -17,6 +17,9 @@ import (
 	"kolkehila.app/server/internal/openapi"
 )
 
+// Large writes let Linux cache the file in large pages, which sendfile reads with less work.
+const writeBufferBytes = 2 << 20
+
 // verifyFile returns an error unless the file at path decompresses to expectedChecksum.
 func verifyFile(path, expectedChecksum string) (fileInfo fs.FileInfo, err error) {
 	file, err := os.Open(path)
@@ -51,7 +54,7 @@ func (c *Cache) rebuildFile(ctx context.Context, community openapi.Community, pa
 	if err != nil {
 		return err
 	}
-	buffer := bufio.NewWriter(temporaryFile)
+	buffer := bufio.NewWriterSize(temporaryFile, writeBufferBytes)
 	compressor := gzip.NewWriter(buffer)
 	err = errors.Join(
 		c.store.WriteDirectory(ctx, community, compressor),
