@@ -1,3 +1,4 @@
+import type { ResolvedCaller } from './caller-id.types';
 import type { CallLogRow } from './telecom.types';
 
 /** `other` is a type that the phone's vendor added; only the `all` filter lists it. */
@@ -31,3 +32,24 @@ export interface RecentNumber {
   region: string | null;
   startedAtMs: number;
 }
+
+export interface NamedCall extends CallLogEntry {
+  caller: ResolvedCaller | null;
+}
+
+/** Consecutive calls with one number, which share a row. */
+export interface CallGroup {
+  type: 'calls';
+  key: string;
+  /** Newest first. */
+  calls: [NamedCall, ...NamedCall[]];
+  isLastOfDay: boolean;
+}
+
+export interface DayHeading {
+  type: 'day';
+  key: string;
+  dayStartMs: number;
+}
+
+export type RecentsItem = DayHeading | CallGroup;

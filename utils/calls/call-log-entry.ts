@@ -1,7 +1,7 @@
 import type { CallDirection, CallLogEntry, CallLogFilter } from '@/types/call-log.types';
 import type { CallLogRow } from '@/types/telecom.types';
 import { getDigitForms } from '@/utils/phone/digit-forms';
-import { toPartyNumber } from '@/utils/phone/match-number';
+import { toE164, toPartyNumber } from '@/utils/phone/match-number';
 import { isShortCode } from '@/utils/phone/service-code';
 
 /** The values of Android's `CallLog.Calls.TYPE`. */
@@ -53,4 +53,14 @@ export function toCallLogEntry(row: CallLogRow, defaultRegion: string | null): C
   const direction = DIRECTIONS_BY_TYPE.get(row.type) ?? 'other';
   const numberKey = number && getNumberKey(number, region);
   return { id, number, presentation, startedAtMs, durationSec, region, direction, numberKey };
+}
+
+/** A national number that was logged abroad needs its country code in `homeRegion`. */
+export function getCallbackNumber(
+  { number, region }: Pick<CallLogEntry, 'number' | 'region'>,
+  homeRegion: string | null,
+): string | null {
+  // Converting would drop a prefix such as *67, and so reveal the user's own number.
+  if (!number || !region || region === homeRegion || /^[*#]/.test(number)) return number;
+  return toE164(number, [region]) ?? number;
 }

@@ -1,0 +1,86 @@
+import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
+import { useCallback, useRef, useState, type ReactNode } from 'react';
+import { LayoutAnimation, StyleSheet } from 'react-native';
+
+import { Sheet } from '@/components/ui/sheet';
+import { DURATIONS_MS, SPACING } from '@/config/theme';
+import { useDeleteCalls } from '@/hooks/recents/use-delete-calls';
+import type { CallGroup, RecentsItem } from '@/types/call-log.types';
+
+import { CallOptions } from './call-options';
+import { DayHeader } from './day-header';
+import { RecentsRow } from './recents-row';
+
+/** In screen heights, so that a fast scroll never reaches the end of the loaded pages. */
+const PRELOAD_DISTANCE = 3;
+const COLLAPSE_ANIMATION = {
+  duration: DURATIONS_MS.rowCollapse,
+  update: { type: 'easeInEaseOut' },
+} as const;
+
+interface RecentsListProps {
+  items: RecentsItem[];
+  onEndReached(): void;
+}
+
+export function RecentsList({ items, onEndReached }: RecentsListProps): ReactNode {
+  const listRef = useRef<FlashListRef<RecentsItem>>(null);
+  const [revealedKey, setRevealedKey] = useState<string | null>(null);
+  const [selectedGroup, setSelectedGroup] = useState<CallGroup | null>(null);
+  const deleteCalls = useDeleteCalls();
+
+  const deleteGroup = useCallback(
+    (group: CallGroup) => {
+      listRef.current?.prepareForLayoutAnimationRender();
+      LayoutAnimation.configureNext(COLLAPSE_ANIMATION);
+      setRevealedKey(null);
+      deleteCalls(group.calls);
+    },
+    [deleteCalls],
+  );
+
+  const renderItem = useCallback<ListRenderItem<RecentsItem>>(
+    ({ item }) =>
+      item.type === 'day' ? (
+        <DayHeader dayStartMs={item.dayStartMs} />
+      ) : (
+        <RecentsRow
+          group={item}
+          isRevealed={item.key === revealedKey}
+          onReveal={setRevealedKey}
+          onShowOptions={setSelectedGroup}
+          onDelete={deleteGroup}
+        />
+      ),
+    [deleteGroup, revealedKey],
+  );
+
+  function closeSheet(): void {
+    setSelectedGroup(null);
+  }
+
+  return (
+    <>
+      <FlashList
+        ref={listRef}
+        data={items}
+        renderItem={renderItem}
+        keyExtractor={(item) => item.key}
+        getItemType={(item) => item.type}
+        onEndReached={onEndReached}
+        onEndReachedThreshold={PRELOAD_DISTANCE}
+        onScrollBeginDrag={() => setRevealedKey(null)}
+        // Otherwise the first call of a day would be inserted above the visible rows.
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={styles.content}
+      />
+      <Sheet isOpen={selectedGroup !== null} onClose={closeSheet}>
+        {selectedGroup && (
+          <CallOptions group={selectedGroup} onAction={closeSheet} onDelete={deleteGroup} />
+        )}
+      </Sheet>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ content: { paddingBottom: SPACING.lg } });
