@@ -23,6 +23,8 @@ type command struct {
 var commands = []command{
 	{name: "serve", summary: "Run the HTTP server.", run: runServe},
 	{name: "migrate", summary: "Create or update the database schema.", run: runMigrate},
+	{name: "validate", usage: validateUsage, summary: "Check a CSV or XLSX file and print its listings. Needs no database.", run: runValidate},
+	{name: "import", usage: importUsage, summary: "Replace a community's drafts with a CSV or XLSX file.", run: runImport},
 }
 
 func main() {
