@@ -1,12 +1,12 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { DirectionView } from '@/components/ui/direction-view';
 import { PressableBase } from '@/components/ui/pressable-base';
 import { Sheet } from '@/components/ui/sheet';
-import { MAX_CONTROL_FONT_SCALE, RADII, SIZES, SPACING, TYPOGRAPHY } from '@/config/theme';
+import { MAX_CONTROL_FONT_SCALE, RADII, SPACING, TYPOGRAPHY } from '@/config/theme';
 import { useDialPadState } from '@/hooks/dial-pad/use-dial-pad-state';
 import { useDeviceRegions } from '@/hooks/use-device-regions';
 import { useTheme } from '@/hooks/use-theme';
@@ -16,12 +16,14 @@ import { formatAsYouType } from '@/utils/phone/format-number';
 import { AllNumberOptions } from './number-options';
 
 const CARET_WIDTH = 2;
-const COMPACT_HEADER_BUTTONS_WIDTH = 2 * SIZES.touchTarget;
 
-function TypedNumber({ formattedNumber }: { formattedNumber: string }): ReactNode {
-  const { colors, gutter, isCompact } = useTheme();
-  const fieldWidth =
-    useWindowDimensions().width - 2 * gutter - (isCompact ? COMPACT_HEADER_BUTTONS_WIDTH : 0);
+interface TypedNumberProps {
+  formattedNumber: string;
+  fieldWidth: number;
+}
+
+function TypedNumber({ formattedNumber, fieldWidth }: TypedNumberProps): ReactNode {
+  const { colors, isCompact } = useTheme();
   const { text, fontSize } = fitNumber(
     formattedNumber,
     fieldWidth - 2 * CARET_WIDTH,
@@ -51,6 +53,7 @@ export function NumberField(): ReactNode {
   const { isCompact } = useTheme();
   const [homeRegion = null] = useDeviceRegions();
   const formattedNumber = formatAsYouType(useDialPadState('dialString'), homeRegion);
+  const [fieldWidth, setFieldWidth] = useState(Infinity);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const openSheet = (): void => setIsSheetOpen(true);
   const closeSheet = (): void => setIsSheetOpen(false);
@@ -66,11 +69,12 @@ export function NumberField(): ReactNode {
         accessibilityHint={t('dialPad.fieldHint')}
         onPress={openSheet}
         onLongPress={openSheet}
+        onLayout={(event) => setFieldWidth(event.nativeEvent.layout.width)}
         hasInsetFocusRing={!isCompact}
         style={[styles.field, isCompact ? styles.compactField : styles.regularField]}
       >
         {formattedNumber ? (
-          <TypedNumber formattedNumber={formattedNumber} />
+          <TypedNumber formattedNumber={formattedNumber} fieldWidth={fieldWidth} />
         ) : (
           <AppText
             variant="heading"
