@@ -1,0 +1,44 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+
+import { CallButton } from '@/components/common/call-button';
+import { Row, type RowProps } from '@/components/ui/row';
+import { useFormatNumber } from '@/hooks/use-format-number';
+import { useLanguage } from '@/hooks/use-language';
+import { usePlaceCall } from '@/hooks/use-place-call';
+import { usePreference } from '@/hooks/use-preference';
+import type { Listing } from '@/types/directory.types';
+import { toContactCard } from '@/utils/listing/contact-card';
+import { isolateNumber } from '@/utils/phone/format-number';
+
+interface OrganisationRowProps extends Pick<RowProps, 'leading' | 'hasDivider' | 'children'> {
+  listing: Listing;
+  /** Shown before the number. */
+  communityName?: string;
+}
+
+export function OrganisationRow({
+  listing,
+  communityName,
+  ...rowProps
+}: OrganisationRowProps): ReactNode {
+  const navigation = useNavigation();
+  const placeCall = usePlaceCall();
+  const formatNumber = useFormatNumber();
+  const canOpenDetail = usePreference('isOnboardingComplete');
+  const { name, phones } = toContactCard(listing, useLanguage());
+  const number = phones[0]?.number;
+  const openDetail = (): void => navigation.navigate('ListingDetail', { listingId: listing.id });
+
+  return (
+    <Row
+      {...rowProps}
+      title={name}
+      subtitle={[communityName, number && isolateNumber(formatNumber(number))]
+        .filter(Boolean)
+        .join(' · ')}
+      action={number && <CallButton isFilled name={name} onPress={() => placeCall(number)} />}
+      onPress={canOpenDetail ? openDetail : undefined}
+    />
+  );
+}

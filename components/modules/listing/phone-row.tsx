@@ -1,0 +1,69 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Badge } from '@/components/ui/badge';
+import { RoundButton } from '@/components/ui/round-button';
+import { useCardActions } from '@/hooks/listing/use-card-actions';
+import { useFormatNumber } from '@/hooks/use-format-number';
+import { usePlaceCall } from '@/hooks/use-place-call';
+import { useTheme } from '@/hooks/use-theme';
+import type { ContactPhone } from '@/types/contact.types';
+import { findMessageNumber } from '@/utils/listing/contact-card';
+import { splitPostDial } from '@/utils/phone/dial-string';
+import { isolateNumber } from '@/utils/phone/format-number';
+
+import { FieldRow } from './field-row';
+
+const LABEL_ICONS = {
+  home: 'call-outline',
+  mobile: 'phone-portrait-outline',
+  work: 'call-outline',
+  fax: 'print-outline',
+  other: 'call-outline',
+} as const;
+
+interface PhoneRowProps {
+  phone: ContactPhone;
+  isPrimary: boolean;
+  hasDivider: boolean;
+}
+
+export function PhoneRow({ phone, isPrimary, hasDivider }: PhoneRowProps): ReactNode {
+  const { t } = useTranslation();
+  const { isLargeText } = useTheme();
+  const { sendMessage } = useCardActions();
+  const placeCall = usePlaceCall();
+  const formatNumber = useFormatNumber();
+
+  const formattedNumber = formatNumber(phone.number);
+  const { number, postDial } = splitPostDial(formattedNumber);
+  const messageNumber = phone.label === 'mobile' ? findMessageNumber([phone]) : null;
+  const hasBadge = isPrimary && !messageNumber && !isLargeText;
+  const subtitleParts = [
+    t(`common.phoneLabels.${phone.label}`),
+    postDial && t('listing.extension', { digits: postDial.slice(1) }),
+    isPrimary && !hasBadge && t('listing.primary'),
+  ];
+
+  return (
+    <FieldRow
+      icon={LABEL_ICONS[phone.label]}
+      title={isolateNumber(number)}
+      subtitle={subtitleParts.filter(Boolean).join(' · ')}
+      value={formattedNumber}
+      trailing={hasBadge && <Badge tone="primary" label={t('listing.primary')} />}
+      action={
+        messageNumber && (
+          <RoundButton
+            icon="chatbubble-outline"
+            variant="plain"
+            label={t('listing.messageNumber', { number })}
+            onPress={() => sendMessage(messageNumber)}
+          />
+        )
+      }
+      hasDivider={hasDivider}
+      onPress={() => placeCall(phone.number)}
+    />
+  );
+}

@@ -1,0 +1,112 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useMemo, useRef, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet } from 'react-native';
+
+import { Banner } from '@/components/ui/banner';
+import { EmptyState } from '@/components/ui/empty-state';
+import { Gutter } from '@/components/ui/gutter';
+import { SkeletonRows } from '@/components/ui/skeleton-rows';
+import { useKeyboardHeight } from '@/components/ui/use-keyboard-height';
+import { MAX_SEARCH_RESULTS } from '@/config/directory-limits';
+import { SPACING } from '@/config/theme';
+import type { SearchFilters } from '@/hooks/search/use-search-filters';
+import { useSearchResults } from '@/hooks/search/use-search-results';
+import type { SearchListItem } from '@/types/search.types';
+import { toSearchListItems } from '@/utils/search/list-items';
+import { parseSearchQuery } from '@/utils/text/search-query';
+
+import { NoResults } from './no-results';
+import { ResultListItem } from './result-list-item';
+import { SearchHints } from './search-hints';
+import { SuggestionCard } from './suggestion-card';
+
+interface SearchResultsProps {
+  filters: SearchFilters;
+  /** Scrolls with the results. */
+  header: ReactNode;
+  /** Shown while there is nothing to search for. */
+  idleContent: ReactNode;
+  onClear(): void;
+}
+
+/** One list holds every state, so that its header keeps the D-pad focus from one to the next. */
+export function SearchResults({
+  filters,
+  header,
+  idleContent,
+  onClear,
+}: SearchResultsProps): ReactNode {
+  const { t } = useTranslation();
+  const { request, community, applySuggestion } = filters;
+  const { results, isLoading, hasFailed, retry } = useSearchResults(request);
+  const keyboardHeight = useKeyboardHeight();
+  const listRef = useRef<FlashListRef<SearchListItem>>(null);
+
+  const items = useMemo(() => (results ? toSearchListItems(results) : []), [results]);
+  const text = results?.text ?? '';
+  const query = useMemo(() => parseSearchQuery(text), [text]);
+
+  useEffect(() => listRef.current?.scrollToTop({ animated: false }), [request]);
+
+  const hasItems = items.length > 0;
+  const suggestion = hasItems && results?.suggestion;
+  const failure = {
+    icon: 'alert-circle-outline',
+    title: t('search.failed.title'),
+    message: t('search.failed.message'),
+    action: { label: t('common.retry'), icon: 'refresh', onPress: retry },
+  } as const;
+
+  function renderEmptyContent(): ReactNode {
+    if (!request) return idleContent;
+    if (hasFailed) return <EmptyState isInline {...failure} />;
+    if (isLoading || !results) return <SkeletonRows />;
+    return <NoResults results={results} onApplySuggestion={applySuggestion} onClear={onClear} />;
+  }
+
+  return (
+    <FlashList
+      ref={listRef}
+      data={items}
+      keyExtractor={(item) => item.key}
+      getItemType={(item) => item.type}
+      renderItem={({ item }) => <ResultListItem item={item} query={query} />}
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      onScrollBeginDrag={Keyboard.dismiss}
+      contentContainerStyle={{ paddingBottom: keyboardHeight }}
+      ListHeaderComponent={
+        <>
+          {header}
+          {hasItems && hasFailed && (
+            <Gutter style={styles.notice}>
+              <Banner tone="danger" {...failure} />
+            </Gutter>
+          )}
+          {suggestion && (
+            <Gutter style={styles.notice}>
+              <SuggestionCard suggestion={suggestion} onPress={() => applySuggestion(suggestion)} />
+            </Gutter>
+          )}
+          {!hasItems && renderEmptyContent()}
+        </>
+      }
+      ListFooterComponent={
+        hasItems || !isLoading ? (
+          <Gutter gap={SPACING.sm} style={styles.footer}>
+            {(results?.exact.isLimitReached || results?.similar?.isLimitReached) && (
+              <Banner message={t('search.limit', { limit: MAX_SEARCH_RESULTS })} />
+            )}
+            <SearchHints community={community} />
+          </Gutter>
+        ) : null
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { paddingTop: SPACING.md },
+  footer: { paddingTop: SPACING.md, paddingBottom: SPACING.sm },
+});
