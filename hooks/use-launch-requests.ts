@@ -18,7 +18,7 @@ export function useLaunchRequests(): void {
   }
 
   const openNotice = useEffectEvent((noticeId: string | null) =>
-    openTab({ screen: 'Notices', params: noticeId === null ? undefined : { noticeId } }),
+    openTab({ screen: 'Notices', params: { noticeId: noticeId ?? undefined } }),
   );
 
   const openRequestedScreen = useEffectEvent(async () => {

@@ -4,7 +4,7 @@ export type TabParamList = {
   DialPad: { dialString: string } | undefined;
   Recents: { filter: 'missed' } | undefined;
   Search: { text: string } | undefined;
-  Notices: { noticeId: string } | undefined;
+  Notices: { noticeId?: string } | undefined;
 };
 
 export type RootStackParamList = {

@@ -1,0 +1,24 @@
+import { expect, test } from './support/test';
+
+test('the panel rings the phone', async ({ page, openApp }) => {
+  await openApp({ hasDevPanel: true });
+
+  await page.getByRole('button', { name: 'Monsey listing' }).click();
+
+  await expect(page.locator('#call-root').getByText('Dovid Rosenfeld')).toBeVisible();
+});
+
+for (const width of [360, 1280]) {
+  test(`the panel does not cover the app in a window of width ${width}`, async ({
+    page,
+    openApp,
+  }) => {
+    await page.setViewportSize({ width, height: 800 });
+    await openApp({ hasDevPanel: true });
+
+    const app = await page.locator('#root').boundingBox();
+    const panel = await page.locator('aside').boundingBox();
+
+    expect(panel.x >= app.x + app.width || panel.y >= app.y + app.height).toBe(true);
+  });
+}

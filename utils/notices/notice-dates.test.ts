@@ -1,0 +1,15 @@
+import { formatNoticeDates } from './notice-dates';
+
+test.each([
+  [undefined, undefined, 'Sun 10 Jan · 2 Shevat'],
+  ['2027-01-17T10:00', undefined, 'Sun 17 Jan · 9 Shevat · 10:00 AM'],
+  ['2027-01-17T10:00', '2027-01-17T16:00', 'Sun 17 Jan · 9 Shevat · 10:00 AM–4:00 PM'],
+  ['2027-01-17T00:00', '2027-01-17T23:59', 'Sun 17 Jan · 9 Shevat'],
+  ['2027-01-13T09:00', '2027-01-14T18:00', '13–14 Jan · 5–6 Shevat'],
+  ['2027-01-31T09:00', '2027-02-02T18:00', '31 Jan – 2 Feb · 23–25 Shevat'],
+  [undefined, '2027-01-14T18:00', 'Until Thu 14 Jan · 6 Shevat'],
+])('formats a notice from %s to %s as %s', (startsAt, endsAt, expectedText) => {
+  const notice = { startsAt, endsAt, publishedAt: '2027-01-10T08:00' };
+
+  expect(formatNoticeDates(notice, 'en')).toBe(expectedText);
+});
