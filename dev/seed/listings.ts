@@ -1,3 +1,6 @@
+import { SAMPLE_CONTACTS } from '@/dev/stand-ins/sample-contacts';
+import { toE164 } from '@/utils/phone/match-number';
+
 import { SEED_COMMUNITIES } from './communities';
 import { EMERGENCY_ORGANIZATIONS, FEATURED_LISTINGS, UNLISTED_NUMBERS } from './featured-listings';
 import { createAddressFields, createBusinessFields, createResidenceFields } from './listing-fields';
@@ -91,14 +94,23 @@ function createCommunityListings(context: GeneratorContext): SeedListing[] {
   return [...fixedListings, ...addSharedNumbers(random, randomListings)];
 }
 
+/** Returns the numbers that already belong to someone, and so to no generated listing. */
+function listReservedNumbers(): string[] {
+  const featuredPhones = Object.values<SeedListing>(FEATURED_LISTINGS).flatMap(
+    ({ phones }) => phones,
+  );
+  const contactPhones = SAMPLE_CONTACTS.flatMap(({ phones }) => phones);
+  return [
+    ...featuredPhones.flatMap(({ e164 }) => e164 ?? []),
+    ...contactPhones.flatMap(({ number }) => toE164(number, ['US']) ?? []),
+    ...Object.values(UNLISTED_NUMBERS),
+  ];
+}
+
 /** Returns the featured and generated listings of every community; each call gives the same rows. */
 export function createSeedListings(): SeedListing[] {
   const random = createRandom(RANDOM_SEED);
-  const featuredNumbers = Object.values<SeedListing>(FEATURED_LISTINGS).flatMap(({ phones }) =>
-    phones.flatMap(({ e164 }) => e164 ?? []),
-  );
-  const reservedNumbers = new Set([...featuredNumbers, ...Object.values(UNLISTED_NUMBERS)]);
-  const allocateNumber = createNumberAllocator(random, reservedNumbers);
+  const allocateNumber = createNumberAllocator(random, new Set(listReservedNumbers()));
   return SEED_COMMUNITIES.flatMap((community) =>
     createCommunityListings({ random, allocateNumber, community }),
   );
