@@ -3,7 +3,6 @@ package drafts
 import (
 	"context"
 	"fmt"
-	"time"
 
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
@@ -21,20 +20,19 @@ type Community struct {
 	Lng         *float64
 }
 
-// CommunitySummary adds the current version. PublishedAt is nil before the first publish.
+// CommunitySummary adds the current version, which is 0 before the first publish.
 type CommunitySummary struct {
 	Community
 
 	Version      int
 	ListingCount int
-	PublishedAt  *time.Time
 }
 
 // ListCommunities returns every community in name order.
 func (s *Store) ListCommunities(ctx context.Context) ([]CommunitySummary, error) {
 	var communities []CommunitySummary
 	err := s.db.WithContext(ctx).Raw(`
-		SELECT communities.*, version, listing_count, published_at
+		SELECT communities.*, version, listing_count
 		FROM communities
 		LEFT JOIN (directory_files JOIN directory_versions USING (community_id, version)) ON community_id = id
 		ORDER BY name COLLATE "und-x-icu", id`).Scan(&communities).Error
