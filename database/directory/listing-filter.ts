@@ -1,13 +1,13 @@
 import type { SearchRequest } from '@/types/directory.types';
-import { applySearchRule, type SearchQuery } from '@/utils/text/search-query';
+import { applySearchRule, getQueryWords, type SearchQuery } from '@/utils/text/search-query';
 import { isNumericWord } from '@/utils/text/words';
 
+import type { FieldWord } from './listing-fields';
 import {
   BUSINESS_TOKEN,
   getBusinessTypeToken,
   PHONE_GRAM_LENGTH,
   TOKEN_MARKERS,
-  type WordField,
 } from './search-index';
 
 /** Binds `value` to the statement and returns its placeholder. */
@@ -21,11 +21,6 @@ export interface ListingFilter {
    * grams can occur in a listing without being adjacent.
    */
   createConfirmation?(bindValue: BindValue): string;
-}
-
-export interface FieldWord {
-  field: WordField;
-  word: string;
 }
 
 type Category = Pick<SearchRequest, 'kind' | 'businessType'>;
@@ -83,23 +78,25 @@ export function createCategoryFilter(category: Category): ListingFilter {
 
 /** Matches the listings that have every word of `query` in their name. */
 export function createNameFilter(query: SearchQuery, category: Category): ListingFilter {
-  const conditions = query.tokens
-    .flatMap((token) => token.words)
-    .map((prefix) => matchTokenPrefix(TOKEN_MARKERS.name + prefix));
+  const conditions = getQueryWords(query).map((prefix) =>
+    matchTokenPrefix(TOKEN_MARKERS.name + prefix),
+  );
   return { matchExpression: matchInCategory(conditions, category) };
 }
 
-/** Matches by the search rule. A query word also matches the whole words of `getSubstitutes`. */
+/** Matches by the search rule. A query word also matches its `substitutes`, as whole words. */
 export function createSearchFilter(
   query: SearchQuery,
   category: Category,
-  getSubstitutes: (queryWord: string) => readonly FieldWord[] = () => [],
+  substitutes: readonly (FieldWord & { queryWord: string })[] = [],
 ): ListingFilter {
   const matchWordPrefix = (prefix: string): string =>
     matchAny([
       matchTokenPrefix(TOKEN_MARKERS.name + prefix),
       matchTokenPrefix(TOKEN_MARKERS.other + prefix),
-      ...getSubstitutes(prefix).map(({ field, word }) => matchToken(TOKEN_MARKERS[field] + word)),
+      ...substitutes
+        .filter(({ queryWord }) => queryWord === prefix)
+        .map(({ field, word }) => matchToken(TOKEN_MARKERS[field] + word)),
     ]);
   const operators = { matchWordPrefix, matchPhoneDigits, matchAll, matchAny };
   const matchExpression = matchInCategory([applySearchRule(query, operators)], category);

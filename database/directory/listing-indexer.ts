@@ -1,17 +1,16 @@
 import type { Community, PublishedListing } from '@/types/directory.types';
-import { memoize } from '@/utils/memoize';
 import { getListingDigitForms, getListingMatchNumber } from '@/utils/phone/listing-phone';
 import { getMatchKey } from '@/utils/phone/match-number';
 import { toKeypadDigits } from '@/utils/text/keypad';
-import { getSearchableWords, getSortKey, isNumericWord } from '@/utils/text/words';
+import { getSortKey, isNumericWord } from '@/utils/text/words';
 
+import { getListingWords, WORD_FIELDS, type WordField } from './listing-fields';
 import { encodeListing, type ListingRecord } from './listing-record';
 import {
   BUSINESS_TOKEN,
   getBusinessTypeToken,
   getPhoneTokens,
   TOKEN_MARKERS,
-  type WordField,
 } from './search-index';
 
 /** The columns of `staged_listing`, in order. */
@@ -33,63 +32,43 @@ export interface ListingIndexer {
   vocabulary: Record<WordField, Set<string>>;
 }
 
-/** Each item follows a space. */
-interface IndexedText {
-  tokens: string;
-  numericWords: string;
-}
-
-const MAX_CACHED_WORDS = 30_000;
-
-function createTextIndexer(field: WordField, words: Set<string>): (text: string) => IndexedText {
-  const indexFragment = memoize((fragment: string): IndexedText => {
-    const result = { tokens: '', numericWords: '' };
-    for (const word of getSearchableWords(fragment)) {
-      result.tokens += ` ${TOKEN_MARKERS[field]}${word}`;
-      if (field === 'name') result.tokens += ` ${TOKEN_MARKERS.keypad}${toKeypadDigits(word)}`;
-      if (isNumericWord(word)) result.numericWords += ` ${word}`;
-      else words.add(word);
-    }
-    return result;
-  }, MAX_CACHED_WORDS);
-
-  return (text) => {
-    const result = { tokens: '', numericWords: '' };
-    for (const fragment of text.split(' ')) {
-      const { tokens, numericWords } = indexFragment(fragment);
-      result.tokens += tokens;
-      result.numericWords += numericWords;
-    }
-    return result;
-  };
-}
-
-export function getFieldText(listing: PublishedListing, field: WordField): string {
-  if (field === 'name') return `${listing.displayName} ${listing.hebrewName ?? ''}`;
-  const { street, city, postal, businessType, keywords } = listing;
-  return [street, city, postal, businessType, ...keywords].join(' ');
-}
-
-function getFilterTokens({ kind, businessType }: PublishedListing): string {
-  const kindToken = kind === 'business' ? BUSINESS_TOKEN : '';
-  return businessType ? `${kindToken} ${getBusinessTypeToken(businessType)}` : kindToken;
+function getTokens(
+  { kind, businessType }: PublishedListing,
+  words: Record<WordField, string[]>,
+  digitForms: readonly string[],
+): string {
+  const tokens = digitForms.map(getPhoneTokens);
+  for (const field of WORD_FIELDS) {
+    for (const word of words[field]) tokens.push(TOKEN_MARKERS[field] + word);
+  }
+  for (const word of words.name) tokens.push(TOKEN_MARKERS.keypad + toKeypadDigits(word));
+  if (kind === 'business') tokens.push(BUSINESS_TOKEN);
+  if (businessType) tokens.push(getBusinessTypeToken(businessType));
+  return tokens.join(' ');
 }
 
 export function createListingIndexer(community: Community): ListingIndexer {
-  const vocabulary = { name: new Set<string>(), other: new Set<string>() };
-  const indexName = createTextIndexer('name', vocabulary.name);
-  const indexOtherText = createTextIndexer('other', vocabulary.other);
+  const vocabulary: ListingIndexer['vocabulary'] = {
+    name: new Set(),
+    joinedName: new Set(),
+    other: new Set(),
+  };
 
   function indexListing(listing: PublishedListing): StagedListing {
-    const name = indexName(getFieldText(listing, 'name'));
-    const otherText = indexOtherText(getFieldText(listing, 'other'));
+    const words = getListingWords(listing);
+    let numericWords = '';
+    for (const field of WORD_FIELDS) {
+      for (const word of words[field]) {
+        if (isNumericWord(word)) numericWords += ` ${word}`;
+        else vocabulary[field].add(word);
+      }
+    }
     const digitForms = listing.phones.flatMap(getListingDigitForms);
-    const phoneTokens = digitForms.flatMap(getPhoneTokens).join(' ');
     return [
       getSortKey(listing.displayName),
       listing.id,
       digitForms.join(' '),
-      name.numericWords + otherText.numericWords,
+      numericWords,
       listing.isEmergency,
       (listing.kind === 'business' && listing.businessType?.trim()) || null,
       listing.phones.map((phone) => {
@@ -97,7 +76,7 @@ export function createListingIndexer(community: Community): ListingIndexer {
         return [getMatchKey(matchNumber), matchNumber];
       }),
       encodeListing(listing, community.id),
-      `${name.tokens}${otherText.tokens} ${phoneTokens} ${getFilterTokens(listing)}`,
+      getTokens(listing, words, digitForms),
     ];
   }
 

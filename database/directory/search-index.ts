@@ -8,14 +8,14 @@ import { splitWords } from '@/utils/text/words';
 export const TOKEN_MARKERS = {
   /** `displayName` and `hebrewName`. */
   name: 'name',
+  /** `bendavid` for the name Ben David. */
+  joinedName: 'join',
   /** The address, the business type and the keywords. */
   other: 'text',
   /** The name as T9 digits. */
   keypad: 'keys',
   businessType: 'type',
 } as const;
-
-export type WordField = 'name' | 'other';
 
 export const BUSINESS_TOKEN = 'business';
 
@@ -40,12 +40,13 @@ export function getCreateSearchTableSql(communityIndex: number): string {
   )`;
 }
 
-export function getPhoneTokens(digits: string): string[] {
+/** Returns tokens separated by spaces. */
+export function getPhoneTokens(digits: string): string {
   const tokens: string[] = [];
   for (let index = 0; index < digits.length; index++) {
     tokens.push(digits.slice(index, index + PHONE_GRAM_LENGTH));
   }
-  return tokens;
+  return tokens.join(' ');
 }
 
 /** Spellings that differ only in case, accents or punctuation have the same token. */

@@ -9,27 +9,50 @@ export interface SearchTier {
   communityIndexes: readonly number[];
 }
 
+/** Returns a query for each community's first `limit` matches by name. */
+function createMatchQuery(
+  { filter, communityIndexes }: SearchTier,
+  limit: number,
+): { sql: string; parameters: string[] } {
+  const parameters = [filter.matchExpression];
+  const confirmation = filter.createConfirmation?.((value) => `?${parameters.push(value)}`);
+  const join = confirmation
+    ? `CROSS JOIN listing ON row_id = search.rowid AND ${confirmation}`
+    : '';
+  const branches = communityIndexes.map(
+    (communityIndex) => `SELECT * FROM (
+      SELECT search.rowid AS row_id FROM ${getSearchTableName(communityIndex)}(?1) AS search ${join}
+      ORDER BY search.rowid LIMIT ${limit})`,
+  );
+  return { sql: branches.join(' UNION ALL '), parameters };
+}
+
 /** Returns the row ids of the first `limit` matches by name. */
 async function selectTierRowIds(
   connection: SqliteConnection,
-  { filter, communityIndexes }: SearchTier,
+  tier: SearchTier,
   limit: number,
 ): Promise<number[]> {
-  if (communityIndexes.length === 0) return [];
-  const parameters = [filter.matchExpression];
-  const confirmation = filter.createConfirmation?.((value) => `?${parameters.push(value)}`);
-  const branches = communityIndexes.map(
-    (communityIndex) => `SELECT * FROM (
-      SELECT row_id, sort_key FROM ${getSearchTableName(communityIndex)}(?1) AS search
-      CROSS JOIN listing ON row_id = search.rowid
-      WHERE ${confirmation ?? 'TRUE'} ORDER BY search.rowid LIMIT ${limit})`,
-  );
+  if (tier.communityIndexes.length === 0) return [];
+  const { sql, parameters } = createMatchQuery(tier, limit);
   const [row] = await connection.selectRows<{ rowIds: string }>(
     `SELECT json_group_array(row_id ORDER BY sort_key, row_id) AS rowIds FROM (
-      SELECT * FROM (${branches.join(' UNION ALL ')}) ORDER BY sort_key, row_id LIMIT ${limit})`,
+      SELECT row_id, sort_key FROM (${sql}) CROSS JOIN listing USING (row_id)
+      ORDER BY sort_key, row_id LIMIT ${limit})`,
     parameters,
   );
   return JSON.parse(row?.rowIds ?? '[]');
+}
+
+/** Cheaper than selecting the matches, because it reads no names. Requires a community. */
+export async function hasMoreMatchesThan(
+  connection: SqliteConnection,
+  tier: SearchTier,
+  matchCount: number,
+): Promise<boolean> {
+  const { sql, parameters } = createMatchQuery(tier, matchCount + 1);
+  const rows = await connection.selectRows(`${sql} LIMIT 1 OFFSET ${matchCount}`, parameters);
+  return rows.length > 0;
 }
 
 /** Returns at most `limit` distinct row ids: by tier, then by name. */

@@ -2,8 +2,7 @@ import type { SqliteConnection } from '@/types/sqlite.types';
 import { getPhoneticKeys } from '@/utils/phonetics/readings';
 import type { CandidateQuery } from '@/utils/phonetics/word-matcher';
 
-import type { FieldWord } from './listing-filter';
-import type { WordField } from './search-index';
+import type { FieldWord, WordField } from './listing-fields';
 
 /** Bounds the work of comparing, for the two kinds of candidate that can run into thousands. */
 const MAX_PARTIAL_CANDIDATES = 400;

@@ -5,6 +5,7 @@ import {
   insertStagedListings,
   stageListings,
 } from '@/database/directory/install.queries';
+import { WORD_FIELDS } from '@/database/directory/listing-fields';
 import { createListingIndexer, type ListingIndexer } from '@/database/directory/listing-indexer';
 import {
   saveSubscription,
@@ -74,11 +75,12 @@ async function insertVocabulary(
   communityIndex: number,
   { vocabulary }: ListingIndexer,
 ): Promise<void> {
-  await insertWords(connection, communityIndex, 'name', [...vocabulary.name]);
-  await insertWords(connection, communityIndex, 'other', [...vocabulary.other]);
-  const words = [...vocabulary.name, ...vocabulary.other];
-  for (let start = 0; start < words.length; start += WORDS_PER_BATCH) {
-    await insertPhoneticKeys(connection, words.slice(start, start + WORDS_PER_BATCH));
+  for (const field of WORD_FIELDS) {
+    const words = [...vocabulary[field]];
+    await insertWords(connection, communityIndex, field, words);
+    for (let start = 0; start < words.length; start += WORDS_PER_BATCH) {
+      await insertPhoneticKeys(connection, words.slice(start, start + WORDS_PER_BATCH));
+    }
   }
 }
 

@@ -1,8 +1,12 @@
 import { MAX_SEARCH_RESULTS } from '@/config/directory-limits';
-import { createSearchFilter, type ListingFilter } from '@/database/directory/listing-filter';
-import { getFieldText } from '@/database/directory/listing-indexer';
+import { getListingWords } from '@/database/directory/listing-fields';
+import { createSearchFilter } from '@/database/directory/listing-filter';
 import { selectListingsByRowIds } from '@/database/directory/listing.queries';
-import { selectMatchingRowIds } from '@/database/directory/search.queries';
+import {
+  hasMoreMatchesThan,
+  selectMatchingRowIds,
+  type SearchTier,
+} from '@/database/directory/search.queries';
 import { selectCommunityIndexes } from '@/database/directory/subscription.queries';
 import type {
   Listing,
@@ -11,60 +15,61 @@ import type {
   SimilarSearchResult,
 } from '@/types/directory.types';
 import type { SqliteConnection } from '@/types/sqlite.types';
-import type { SearchQuery } from '@/utils/text/search-query';
-import { getSearchableWords } from '@/utils/text/words';
+import { getQueryWords } from '@/utils/text/search-query';
 
 import { parseRequestText } from './search-listings';
 import { findSubstitutes, type Substitute } from './word-substitutes';
 
 interface ScoredListing {
   listing: Listing;
-  /** The closest substitute for each query word that the listing lacks. */
-  substitutes: Substitute[];
+  matchedWords: string[];
+  /** The sum over the query words that the listing lacks, each with its closest substitute. */
   distance: number;
 }
 
-/** Each filter admits this many times the substitutes of the one before it. */
-const FILTER_GROWTH_FACTOR = 4;
-
-/** Returns ever wider filters, so that distant words cannot use up the limit before close ones. */
-function createFilters(
-  query: SearchQuery,
-  request: SearchRequest,
-  substitutes: readonly Substitute[],
-): ListingFilter[] {
-  const filters: ListingFilter[] = [];
-  for (
-    let count = substitutes.length;
-    count > 0;
-    count = Math.floor(count / FILTER_GROWTH_FACTOR)
-  ) {
-    const closest = substitutes.slice(0, count);
-    filters.unshift(
-      createSearchFilter(query, request, (word) =>
-        closest.filter(({ queryWord }) => queryWord === word),
-      ),
-    );
+/**
+ * Returns row ids up to one past the limit, without letting distant words displace close ones:
+ * it bisects for the most substitutes whose matches all fit, and fills up from one more.
+ * Every tier also matches the exact results, so this is the limit of both groups.
+ */
+async function selectClosestRowIds(
+  connection: SqliteConnection,
+  substituteCount: number,
+  createTier: (closestCount: number) => SearchTier,
+): Promise<number[]> {
+  const limit = MAX_SEARCH_RESULTS + 1;
+  const exceedsLimit = (count: number): Promise<boolean> =>
+    hasMoreMatchesThan(connection, createTier(count), MAX_SEARCH_RESULTS);
+  if (!(await exceedsLimit(substituteCount))) {
+    return selectMatchingRowIds(connection, [createTier(substituteCount)], limit);
   }
-  return filters;
+  let fittingCount = 0;
+  let exceedingCount = substituteCount;
+  while (exceedingCount - fittingCount > 1) {
+    const count = Math.floor((fittingCount + exceedingCount) / 2);
+    if (await exceedsLimit(count)) exceedingCount = count;
+    else fittingCount = count;
+  }
+  return selectMatchingRowIds(connection, [fittingCount, exceedingCount].map(createTier), limit);
 }
 
 function scoreListing(
   listing: Listing,
-  substitutesByQueryWord: Map<string, Substitute[]>,
+  queryWords: readonly string[],
+  substitutes: readonly Substitute[],
 ): ScoredListing {
-  const words = {
-    name: getSearchableWords(getFieldText(listing, 'name')),
-    other: getSearchableWords(getFieldText(listing, 'other')),
-  };
-  const scored: ScoredListing = { listing, substitutes: [], distance: 0 };
-  substitutesByQueryWord.forEach((substitutes, queryWord) => {
-    if ([...words.name, ...words.other].some((word) => word.startsWith(queryWord))) return;
-    const substitute = substitutes.find(({ field, word }) => words[field].includes(word));
-    if (!substitute) return;
-    scored.substitutes.push(substitute);
-    scored.distance += substitute.distance;
-  });
+  const words = getListingWords(listing);
+  const scored: ScoredListing = { listing, matchedWords: [], distance: 0 };
+  for (const queryWord of queryWords) {
+    if ([...words.name, ...words.other].some((word) => word.startsWith(queryWord))) continue;
+    const closest = substitutes.find(
+      (substitute) =>
+        substitute.queryWord === queryWord && words[substitute.field].includes(substitute.word),
+    );
+    if (!closest) continue;
+    scored.matchedWords.push(closest.matchedText);
+    scored.distance += closest.distance;
+  }
   return scored;
 }
 
@@ -73,36 +78,26 @@ export async function findSimilarListings(
   request: SearchRequest,
   exactResult: SearchResult,
 ): Promise<SimilarSearchResult> {
-  const query = parseRequestText(request);
   if (exactResult.isLimitReached) return { listings: [], isLimitReached: true, matchedWords: [] };
-
+  const query = parseRequestText(request);
+  const queryWords = getQueryWords(query);
   const communityIndexes = await selectCommunityIndexes(connection, request.communityIds);
-  const substitutes = await findSubstitutes(connection, communityIndexes, query);
-  const tiers = createFilters(query, request, substitutes).map((filter) => ({
-    filter,
+  const substitutes = await findSubstitutes(connection, communityIndexes, queryWords);
+  if (substitutes.length === 0) return { listings: [], isLimitReached: false, matchedWords: [] };
+  const rowIds = await selectClosestRowIds(connection, substitutes.length, (closestCount) => ({
+    filter: createSearchFilter(query, request, substitutes.slice(0, closestCount)),
     communityIndexes,
   }));
-  // Every filter also matches the exact results, so the limit is that of both groups.
-  const rowIds = await selectMatchingRowIds(connection, tiers, MAX_SEARCH_RESULTS + 1);
 
   const exactIds = new Set(exactResult.listings.map((listing) => listing.id));
-  const substitutesByQueryWord = new Map<string, Substitute[]>();
-  for (const s of substitutes)
-    substitutesByQueryWord.set(s.queryWord, [
-      ...(substitutesByQueryWord.get(s.queryWord) ?? []),
-      s,
-    ]);
   const scoredListings = (await selectListingsByRowIds(connection, rowIds))
     .filter((listing) => !exactIds.has(listing.id))
-    .map((listing) => scoreListing(listing, substitutesByQueryWord))
+    .map((listing) => scoreListing(listing, queryWords, substitutes))
     .sort((first, second) => first.distance - second.distance)
     .slice(0, MAX_SEARCH_RESULTS - exactResult.listings.length);
-  const matchedWords = scoredListings.flatMap((scored) =>
-    scored.substitutes.map(({ matchedText }) => matchedText),
-  );
   return {
     listings: scoredListings.map((scored) => scored.listing),
     isLimitReached: rowIds.length > MAX_SEARCH_RESULTS,
-    matchedWords: [...new Set(matchedWords)],
+    matchedWords: [...new Set(scoredListings.flatMap((scored) => scored.matchedWords))],
   };
 }

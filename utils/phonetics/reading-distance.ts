@@ -3,8 +3,6 @@ import { getSymbolCost, NO_VOWEL } from './sounds';
 
 /** Spellings of one name vary more after the first syllable. */
 const LATER_VOWEL_WEIGHT = 0.6;
-/** A vowel at the end usually makes another name: Daniel and Daniela. */
-const ADDED_ENDING_COST = 0.95;
 
 function sumNearestCosts(vowels: string, otherVowels: string): number {
   let sum = 0;
@@ -49,10 +47,9 @@ function endsWithVowel(reading: Reading): boolean {
 
 /** The cost of taking two readings for the same word. */
 export function getWholeDistance(first: Reading, second: Reading): number {
-  if (first.key !== second.key) return Infinity;
-  return endsWithVowel(first) === endsWithVowel(second)
-    ? sumCosts(first, second, first.vowelGroups.length)
-    : sumCosts(first, second, first.consonants.length) + ADDED_ENDING_COST;
+  // A vowel added at the end makes another name: Daniel and Daniela.
+  if (first.key !== second.key || endsWithVowel(first) !== endsWithVowel(second)) return Infinity;
+  return sumCosts(first, second, first.vowelGroups.length);
 }
 
 /** The cost of taking `prefix` for the start of `whole`, which must have more consonants. */

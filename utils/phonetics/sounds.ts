@@ -31,19 +31,19 @@ const SOUNDS_BY_SYMBOL: Record<string, CostTable> = {
   Z: { z: 0, c: 0.05 },
   /** A soft `c`. */
   C: { c: 0, s: 0, č: 0.1 },
-  /** A `v` or `w` that can be voiceless. */
+  // Consonants that can be voiceless where they stand.
   V: { v: 0, f: 0.2 },
-  /** A `d` that can be voiceless. */
   D: { d: 0, t: 0.3 },
+  G: { g: 0, k: 0.6 },
 };
 
 /** Exchanges of dialect and transliteration, each in both directions. */
 const EXCHANGE_COSTS: CostTable = {
   ...{ ou: 0.2, ao: 0.3, ei: 0.3, ae: 0.35, iu: 0.4, au: 0.5, eo: 0.6, eu: 0.7, io: 0.9, ai: 1.1 },
-  ...{ _e: 0.55, _i: 0.65, _a: 0.7, _o: 0.8, _u: 0.8 },
-  ...{ bv: 0.45, fp: 0.6, fv: 0.75, bp: 0.85 },
+  ...{ _e: 0.55, _i: 0.65, _a: 0.8, _o: 0.8, _u: 0.8 },
+  ...{ bv: 0.45, fp: 0.6, fv: 0.75, bp: 0.9 },
   ...{ sz: 0.2, cz: 0.3, sš: 0.4, cs: 0.5, cč: 0.2, čš: 0.45, zž: 0.35, šž: 0.6, čž: 0.6 },
-  ...{ hx: 0.15, kx: 0.6, gh: 0.7, gk: 0.95, dt: 0.9 },
+  ...{ hx: 0.15, kx: 0.6, gh: 0.7 },
 };
 const UNRELATED_COST = 2;
 

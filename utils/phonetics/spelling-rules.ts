@@ -10,9 +10,11 @@ type SpellingRule = [pattern: RegExp, readings: CostTable];
 /** English, German, Polish, Hungarian and French spelling, and transliterated Hebrew and Russian. */
 const LATIN_RULES: Record<string, SpellingRule[]> = {
   c: [
+    [/ck(?=ow|[aiy]$)/y, { k: 0, ck: 0.1 }],
     [/c+[kq]/y, { k: 0 }],
     [/chs/y, { ks: 0, xs: 0 }],
-    [/ch/y, { x: 0, č: 0.1, š: 0.1 }],
+    [/(?<=[vw]i)ch/y, { č: 0 }],
+    [/ch/y, { x: 0, č: 0.3, š: 0.35 }],
     [/c[zs]/y, { č: 0 }],
     [/ci$/y, { Ci: 0, č: 0.1 }],
     [/c+(?=[eiy])/y, { C: 0 }],
@@ -32,10 +34,12 @@ const LATIN_RULES: Record<string, SpellingRule[]> = {
     [/eu/y, { eu: 0, oi: 0 }],
     [/(?<=[aeiouy].*[^aeiouy])e$/y, { e: 0, '': 0.1 }],
   ],
+  f: [[/ff$|f(?=k)/y, { f: 0, v: 0.2 }]],
   g: [
     [/gh/y, { g: 0 }],
     [/gu(?=[ei])/y, { g: 0, gu: 0 }],
-    [/g(?=[ei])/y, { g: 0, ž: 0.4 }],
+    [/g(?=[ei])/y, { g: 0, ž: 0.3 }],
+    [/g$/y, { G: 0 }],
   ],
   h: [
     [/^h/y, { h: 0, '': 0.6 }],
@@ -77,11 +81,12 @@ const LATIN_RULES: Record<string, SpellingRule[]> = {
     [/(?<=[aeiou])(?:th|t(?!t))/y, { t: 0, s: 0.35 }],
     [/t+h?/y, { t: 0 }],
   ],
-  u: [[/(?<=[ae])u(?=[ae])/y, { u: 0, v: 0.3 }]],
-  v: [[/^v|v$|v(?=s)/y, { V: 0 }]],
+  u: [[/(?<=[ae])u(?=[ae])|u(?=i)/y, { u: 0, v: 0.3 }]],
+  v: [[/^v|v$|v(?=[kst])/y, { V: 0 }]],
   w: [
     [/(?<=o)w(?![aeiouy])/y, { V: 0, u: 0.1, au: 0.1 }],
     [/(?<=[ae])w(?![aeiouy])/y, { V: 0, u: 0.1 }],
+    [/w(?=[kst])/y, { V: 0 }],
     [/w/y, { v: 0 }],
   ],
   x: [[/x/y, { ks: 0 }]],

@@ -23,7 +23,7 @@ export interface CandidateQuery {
 
 export interface WordMatcher {
   candidates: CandidateQuery;
-  /** Returns null if the normalized `word` is not similar, or matches by the search rule. */
+  /** Returns null if the normalized `word` is not similar. */
   compareWord(word: string): WordSimilarity | null;
 }
 
@@ -84,7 +84,6 @@ export function createWordMatcher(queryWord: string): WordMatcher {
   }
 
   function compareWord(word: string): WordSimilarity | null {
-    if (word.startsWith(queryWord)) return null;
     if (streetWords.includes(word)) return { distance: 0, matchedText: word };
     const phoneticDistance = getPhoneticDistance(word);
     const infixDistance = infix === null ? Infinity : getInfixDistance(word, infix);

@@ -2,7 +2,7 @@ import type { TextRange } from '@/types/ui.types';
 
 import { toKeypadDigits } from './keypad';
 import { normalizeText } from './normalize';
-import type { SearchQuery } from './search-query';
+import { getQueryWords, type SearchQuery } from './search-query';
 import { COMPOUND_WORD, WORD_JOINER } from './words';
 
 interface LocatedText {
@@ -69,7 +69,7 @@ export function findSearchHighlights(
   query: SearchQuery,
   matchedWords: readonly string[] = [],
 ): TextRange[] {
-  const prefixes = query.tokens.flatMap((token) => token.words);
+  const prefixes = getQueryWords(query);
   return mergeRanges(
     locateWords(text).flatMap((word) => [
       ...prefixes

@@ -20,7 +20,9 @@ const DIGIT_BY_LETTER = new Map(
 
 /** Replaces each letter of `normalizedWord` with its key. Other characters stay as they are. */
 export function toKeypadDigits(normalizedWord: string): string {
-  return Array.from(normalizedWord, (letter) => DIGIT_BY_LETTER.get(letter) ?? letter).join('');
+  let digits = '';
+  for (const letter of normalizedWord) digits += DIGIT_BY_LETTER.get(letter) ?? letter;
+  return digits;
 }
 
 /** Returns the T9 digits of each word of `name`. Compute them once for each name. */

@@ -50,6 +50,11 @@ export function parseSearchQuery(text: string): SearchQuery {
   };
 }
 
+/** Returns the distinct words of `query`, in order. */
+export function getQueryWords(query: SearchQuery): string[] {
+  return [...new Set(query.tokens.flatMap((token) => token.words))];
+}
+
 /** The search rule, in terms of `operators`. Requires a query that has tokens. */
 export function applySearchRule<Condition>(
   query: SearchQuery,
