@@ -4,6 +4,8 @@ import (
 	"regexp"
 	"strconv"
 	"strings"
+
+	"github.com/nyaruka/phonenumbers"
 )
 
 const roundedNumberReason = "was rounded by the spreadsheet, so its last digits are lost. " +
@@ -12,24 +14,29 @@ const roundedNumberReason = "was rounded by the spreadsheet, so its last digits 
 var (
 	scientificPattern   = regexp.MustCompile(`^(\d)(?:[.,](\d+)[eE]\+?|[eE]\+)(\d{1,2})$`)
 	zeroFractionPattern = regexp.MustCompile(`^(\d+)[.,]0{1,2}$`)
+	thousandsPattern    = regexp.MustCompile(`^[1-9]\d{0,2}(?:[,. ']\d{3})+$`)
 )
 
-// restoreNumber undoes what spreadsheets do to a cell of digits, where no digit was lost: a
-// leading apostrophe, a fraction of zeros, and scientific notation at full precision.
+// restoreNumber undoes what spreadsheets do to a cell of digits, where no digit was lost: the
+// guards '0123 and ="0123", a fraction of zeros, thousands separators and exact scientific notation.
 func restoreNumber(text string) string {
-	text = strings.TrimLeft(text, "'")
-	if !strings.ContainsAny(text, ".,") {
+	text = strings.Trim(text, `'=" `)
+	if !strings.ContainsAny(text, ".,' ") {
 		return text
 	}
-	if match := zeroFractionPattern.FindStringSubmatch(text); match != nil {
-		return match[1]
+	if thousandsPattern.MatchString(text) {
+		return phonenumbers.NormalizeDigitsOnly(text)
 	}
 	if match := scientificPattern.FindStringSubmatch(text); match != nil {
 		if exponent, err := strconv.Atoi(match[3]); err == nil && exponent == len(match[2]) {
 			return match[1] + match[2]
 		}
 	}
-	return text
+	return removeZeroFraction(text)
+}
+
+func removeZeroFraction(text string) string {
+	return zeroFractionPattern.ReplaceAllString(text, "$1")
 }
 
 // isRoundedNumber reports whether text is in scientific notation.

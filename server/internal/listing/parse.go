@@ -139,7 +139,7 @@ func (p *parser) parseMultilineText(field Field) string {
 }
 
 func (p *parser) parseExternalID() string {
-	text := p.parseOptionalText(FieldID)
+	text := removeZeroFraction(p.parseOptionalText(FieldID))
 	if isRoundedNumber(text) {
 		p.reject(FieldID, text, roundedNumberReason)
 	}

@@ -28,21 +28,30 @@ func (h *header) readValues(row record, countryCode string) (listing.Values, []l
 		}
 	}
 	values[listing.FieldStreet] = assembleStreet(values, countryCode)
-
-	personName, companyName := assemblePersonName(values), values[fieldCompany]
-	values[listing.FieldName] = cmp.Or(personName, companyName, values[listing.FieldHebrewName])
-	if companyName == "" {
-		return values, nil
+	if doubt := h.chooseName(values); doubt != "" {
+		message := doubt + " It is listed as " + listing.Quote(values[listing.FieldName]) + "."
+		return values, []listing.Problem{{Field: listing.FieldName, Message: message, IsWarning: true}}
 	}
-	if personName == "" || listing.IsBusiness(values) {
+	return values, nil
+}
+
+// chooseName sets the name in values. It returns why the editor should check it, or "".
+func (h *header) chooseName(values listing.Values) (doubt string) {
+	personName, companyName := assemblePersonName(values), values[fieldCompany]
+	isNameEmpty := h.hasColumn(listing.FieldName) && values[listing.FieldName]+values[fieldFirstName]+companyName == ""
+	values[listing.FieldName] = cmp.Or(personName, values[listing.FieldHebrewName])
+	if companyName != "" && (personName == "" || listing.IsBusiness(values)) {
 		values[listing.FieldName], values[listing.FieldLastName] = companyName, ""
 		values[listing.FieldKind] = cmp.Or(values[listing.FieldKind], string(listing.KindBusiness))
 	}
-	if personName == "" || personName == companyName {
-		return values, nil
+	switch {
+	case isNameEmpty && values[listing.FieldName] != "":
+		return "The name of this row is empty."
+	case companyName != "" && personName != "" && personName != companyName:
+		return "This row names a person and a business."
+	default:
+		return ""
 	}
-	return values, []listing.Problem{{Field: fieldCompany, IsWarning: true,
-		Message: "This row names a person and a business. It is listed as " + listing.Quote(values[listing.FieldName]) + "."}}
 }
 
 func assemblePersonName(values listing.Values) string {

@@ -150,6 +150,13 @@ func TestParseWarnsAboutAShortRow(t *testing.T) {
 	assert.Contains(t, parsed.Warnings[0].String(), "Row 2: There are 2 cells but 3 headings")
 }
 
+func TestParseWarnsWhenTheLastNameReplacesAnEmptyName(t *testing.T) {
+	parsed := sheet.Parse([]byte("name,last_name,phone\n,Rosen,8455550101"), "US")
+
+	require.Len(t, parsed.Warnings, 1)
+	assert.Equal(t, "Row 2, column A (name): The name of this row is empty. It is listed as “Rosen”.", parsed.Warnings[0].String())
+}
+
 func TestParseStopsCollectingErrorsAtTheLimit(t *testing.T) {
 	parsed := sheet.Parse([]byte("name,phone\n"+strings.Repeat("A,\n", 10*sheet.MaxProblemCount)), "US")
 

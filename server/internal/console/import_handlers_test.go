@@ -1,0 +1,104 @@
+package console_test
+
+import (
+	"strings"
+	"testing"
+
+	"github.com/stretchr/testify/assert"
+
+	"kolkehila.app/server/internal/sheet"
+)
+
+const (
+	oneListingCSV      = "name,phone,Notes\nDovid Rosen,8455550101,"
+	draftCountQuery    = "SELECT count(*) FROM listings WHERE community_id = 'monsey'"
+	monseyVersionQuery = "SELECT data_version FROM published_communities WHERE id = 'monsey'"
+)
+
+func TestAPreviewShowsTheChangesWithoutApplyingThem(t *testing.T) {
+	f := newFixture(t)
+	editor := f.signInAs("monsey")
+
+	page := editor.get(editor.upload(oneListingCSV + "\nResident 1,8455550199,"))
+
+	for _, expected := range []string{"Dovid Rosen", `<ins dir="auto">(845) 555-0199`, "Resident 10", "C (Notes)"} {
+		assert.Contains(t, page.body, expected)
+	}
+	assert.Equal(t, "10", f.queryText(draftCountQuery))
+}
+
+func TestApplyingAPreviewReplacesTheDrafts(t *testing.T) {
+	f := newFixture(t)
+	editor := f.signInAs("monsey")
+	previewPath := editor.upload(oneListingCSV)
+	f.startReplica(nil)
+
+	editor.post(previewPath)
+
+	assert.Equal(t, "1", f.queryText(draftCountQuery))
+}
+
+func TestAFileWithAnErrorCannotBeApplied(t *testing.T) {
+	f := newFixture(t)
+	editor := f.signInAs("monsey")
+
+	page := editor.post(editor.upload(oneListingCSV + "\nLeah,9.72526E+11,"))
+
+	assert.Contains(t, page.body, "Format the column as Text")
+	assert.Equal(t, "10", f.queryText(draftCountQuery))
+}
+
+func TestAFileOverTheSizeLimitGetsAMessage(t *testing.T) {
+	editor := newFixture(t).signInAs("monsey")
+
+	page := editor.get(editor.upload(strings.Repeat(" ", sheet.MaxFileBytes+1)))
+
+	assert.Contains(t, page.body, "larger than 50 MB")
+}
+
+func TestTheLastImportCanBeUndone(t *testing.T) {
+	f := newFixture(t)
+	editor := f.signInAs("monsey")
+	editor.post(editor.upload(oneListingCSV))
+
+	editor.post(monseyPath+"/import/undo", "import_id", f.queryText("SELECT id FROM imports"))
+
+	assert.Contains(t, editor.get(monseyPath+"/publish").body, "Everything is published")
+}
+
+func TestAnExportImportsBackUnchanged(t *testing.T) {
+	editor := newFixture(t).signInAs("monsey")
+
+	page := editor.get(editor.upload(editor.get(monseyPath + "/export").body))
+
+	assert.Contains(t, page.body, "The directory already matches this file.")
+}
+
+func TestAVersionShowsWhoPublishedIt(t *testing.T) {
+	f := newFixture(t)
+	editor := f.signInAs("monsey")
+	editor.post(listingPath + "/unlist")
+
+	editor.post(monseyPath + "/publish")
+
+	assert.Contains(t, f.signInAs("admin").get(monseyPath+"/publish").body, "By monsey@example.org")
+}
+
+func TestPublishingAMassRemovalNeedsConfirmation(t *testing.T) {
+	f := newFixture(t)
+	editor := f.signInAs("monsey")
+	editor.post(editor.upload(oneListingCSV))
+
+	assert.Contains(t, editor.post(monseyPath+"/publish").body, "Remove 10 listings from every phone")
+	assert.Equal(t, "1", f.queryText(monseyVersionQuery))
+
+	editor.post(monseyPath+"/publish", "allow_mass_removal", "on")
+	assert.Equal(t, "2", f.queryText(monseyVersionQuery))
+}
+
+func TestPublishingNamesAnInvalidDraft(t *testing.T) {
+	f := newFixture(t)
+	f.db.Exec("DELETE FROM listing_phones WHERE listing_id = 'monsey-1'")
+
+	assert.Contains(t, f.signInAs("monsey").post(monseyPath+"/publish").body, "(Resident 1) has no phone")
+}
