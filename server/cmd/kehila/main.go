@@ -25,6 +25,7 @@ var commands = []command{
 	{name: "migrate", summary: "Create or update the database schema.", run: runMigrate},
 	{name: "validate", usage: validateUsage, summary: "Check a CSV or XLSX file and print its listings. Needs no database.", run: runValidate},
 	{name: "import", usage: importUsage, summary: "Replace a community's drafts with a CSV or XLSX file.", run: runImport},
+	{name: "editor", usage: editorUsage, summary: "Create a console account. Reads the password from standard input.", run: runEditor},
 }
 
 func main() {

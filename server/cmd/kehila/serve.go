@@ -31,6 +31,11 @@ func runServe(ctx context.Context, _ []string) (err error) {
 	}
 
 	app := httpserver.NewApp(logger, settings.TrustedProxies)
+	// The console is registered first, so that the API's CORS middleware does not apply to it.
+	deliverMail, err := registerConsole(app, db, logger)
+	if err != nil {
+		return err
+	}
 	publicAPI, err := api.New(db, settings.CacheDirectory, logger)
 	if err != nil {
 		return err
@@ -43,10 +48,20 @@ func runServe(ctx context.Context, _ []string) (err error) {
 	}
 	logger.Info("listening", "address", listener.Addr().String())
 
-	var backgroundTasks sync.WaitGroup
-	defer backgroundTasks.Wait()
-	ctx, stopBackgroundTasks := context.WithCancel(ctx)
-	defer stopBackgroundTasks()
-	backgroundTasks.Go(func() { publicAPI.RunLiveUpdates(ctx) })
+	stopTasks := startBackgroundTasks(ctx, publicAPI.RunLiveUpdates, deliverMail)
+	defer stopTasks()
 	return httpserver.Serve(ctx, app, listener)
+}
+
+// startBackgroundTasks returns a function that cancels the tasks and waits for them.
+func startBackgroundTasks(ctx context.Context, tasks ...func(context.Context)) func() {
+	ctx, cancel := context.WithCancel(ctx)
+	var runningTasks sync.WaitGroup
+	for _, runTask := range tasks {
+		runningTasks.Go(func() { runTask(ctx) })
+	}
+	return func() {
+		cancel()
+		runningTasks.Wait()
+	}
 }

@@ -2,7 +2,6 @@
 package httpserver
 
 import (
-	"bytes"
 	"errors"
 	"fmt"
 	"log/slog"
@@ -11,19 +10,17 @@ import (
 
 	"github.com/gofiber/fiber/v2"
 	fiberrecover "github.com/gofiber/fiber/v2/middleware/recover"
-	"github.com/valyala/fasthttp"
 
 	"kolkehila.app/server/internal/openapi"
 )
 
 const (
 	maxHeaderBytes = 16 << 10 // Fits a query with 200 community ids of 64 characters.
-	maxBodyBytes   = 1 << 10  // No API route reads a body.
+	maxBodyBytes   = 1 << 10  // No API route reads a body. The console sets its own limits.
 
-	readTimeout       = 10 * time.Second
-	uploadReadTimeout = 10 * time.Minute
-	writeTimeout      = 30 * time.Minute // One deadline covers a whole download on a slow network.
-	idleTimeout       = 75 * time.Second
+	readTimeout  = 10 * time.Second
+	writeTimeout = 30 * time.Minute // One deadline covers a whole download on a slow network.
+	idleTimeout  = 75 * time.Second
 )
 
 // NewApp returns an app with no routes. Ctx.IP reads X-Real-IP only from trustedProxies.
@@ -51,16 +48,6 @@ func NewApp(logger *slog.Logger, trustedProxies []string) *fiber.App {
 	}))
 	app.Use(setCommonHeaders)
 	return app
-}
-
-// AllowUploads raises the body limit and the read timeout of the paths under pathPrefix.
-func AllowUploads(app *fiber.App, pathPrefix string, maxUploadBytes int) {
-	app.Server().HeaderReceived = func(header *fasthttp.RequestHeader) fasthttp.RequestConfig {
-		if !bytes.HasPrefix(header.RequestURI(), []byte(pathPrefix)) {
-			return fasthttp.RequestConfig{}
-		}
-		return fasthttp.RequestConfig{MaxRequestBodySize: maxUploadBytes, ReadTimeout: uploadReadTimeout}
-	}
 }
 
 func setCommonHeaders(c *fiber.Ctx) error {
