@@ -2,6 +2,7 @@ import { createInterface } from 'node:readline';
 
 import { installInputDirectory } from '@/dev/directory/input-directory';
 import { createNodeDirectory } from '@/dev/directory/node-directory';
+import { runCommand } from '@/dev/directory/run-command';
 import { createProcessDirectory } from '@/dev/directory/temporary-directory';
 
 import { answerLine } from './answer-request';
@@ -21,7 +22,4 @@ async function runQueryTool([inputDirectory, ...extraArguments]: string[]): Prom
   await services.directory.database.close();
 }
 
-runQueryTool(process.argv.slice(2)).catch((error: Error) => {
-  console.error(error.message);
-  process.exitCode = 1;
-});
+runCommand(() => runQueryTool(process.argv.slice(2)));
