@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import {
   Pressable,
   StyleSheet,
@@ -12,6 +12,8 @@ import { OPACITY, SIZES, type ColorName } from '@/config/theme';
 import { useHaptics } from '@/hooks/use-haptics';
 import { useTheme } from '@/hooks/use-theme';
 import type { HapticEffect } from '@/types/device.types';
+
+import { useFocusRing } from './use-focus-ring';
 
 export interface PressableBaseProps extends Omit<PressableProps, 'style' | 'children'> {
   /** Styles the visible shape, which is centred in the touch target and may be smaller. */
@@ -35,7 +37,7 @@ export function PressableBase({
   feedback = 'tint',
   haptic,
   hasInsetFocusRing = false,
-  focusRingColor = 'primary',
+  focusRingColor,
   children,
   onPress,
   onFocus,
@@ -44,14 +46,7 @@ export function PressableBase({
 }: PressableBaseProps): ReactNode {
   const { colors } = useTheme();
   const haptics = useHaptics();
-  const [isFocused, setIsFocused] = useState(false);
-
-  const focusRing: ViewStyle = {
-    outlineStyle: 'solid',
-    outlineColor: colors[focusRingColor],
-    outlineWidth: SIZES.focusRing,
-    outlineOffset: hasInsetFocusRing ? -SIZES.focusRing : SIZES.focusRing,
-  };
+  const focusRing = useFocusRing(hasInsetFocusRing, focusRingColor);
 
   return (
     <Pressable
@@ -64,11 +59,11 @@ export function PressableBase({
         onPress?.(event);
       }}
       onFocus={(event) => {
-        setIsFocused(true);
+        focusRing.onFocus();
         onFocus?.(event);
       }}
       onBlur={(event) => {
-        setIsFocused(false);
+        focusRing.onBlur();
         onBlur?.(event);
       }}
     >
@@ -81,7 +76,7 @@ export function PressableBase({
             pressed && feedback === 'tint' && { backgroundColor: colors.surfacePressed },
             pressed && feedback === 'dim' && styles.dimmed,
             props.disabled && styles.disabled,
-            isFocused && focusRing,
+            focusRing.style,
           ]}
         >
           {typeof children === 'function' ? children(pressed) : children}

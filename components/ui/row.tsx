@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewProps, type ViewStyle } from 'react-native';
 import { Divider } from 'react-native-paper';
 
 import { RADII, SIZES, SPACING } from '@/config/theme';
@@ -10,6 +10,7 @@ import { AppText, type AppTextProps } from './app-text';
 import { useOwnGutter } from './gutter';
 import { Icon } from './icon';
 import { PressableBase, type PressableBaseProps } from './pressable-base';
+import { useFocusRing } from './use-focus-ring';
 
 /** How far the pressed state and the focus ring extend into the gutter. */
 const OVERHANG = SPACING.sm;
@@ -31,6 +32,12 @@ export interface RowProps extends Omit<PressableBaseProps, 'children' | 'targetS
   style?: StyleProp<ViewStyle>;
   /** Further lines below the subtitle. */
   children?: ReactNode;
+}
+
+/** A screen reader reads the content as one item, which also makes it a stop for the D-pad. */
+function PassiveContent({ style, ...props }: ViewProps): ReactNode {
+  const focusRing = useFocusRing(true);
+  return <View accessible {...props} {...focusRing} style={[style, focusRing.style]} />;
 }
 
 /** A list row. It is a control only if it has `onPress` or `onLongPress`. */
@@ -89,13 +96,12 @@ export function Row({
           {content}
         </PressableBase>
       ) : (
-        <View
-          accessible
+        <PassiveContent
           aria-label={pressableProps['aria-label']}
           style={[contentStyle, styles.target]}
         >
           {content}
-        </View>
+        </PassiveContent>
       )}
       {!!action && (
         <View style={styles.action}>

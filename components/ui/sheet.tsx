@@ -2,10 +2,11 @@ import BottomSheet, {
   BottomSheetBackdrop,
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
 import { createContext, useContext, useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, Modal, StyleSheet } from 'react-native';
+import { Keyboard, Modal, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Easing } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -34,8 +35,9 @@ export interface SheetProps {
   children?: ReactNode;
 }
 
+// The library's backdrop, background and handle take the focus but ignore keys, and speak English.
+
 function Backdrop(props: BottomSheetBackdropProps): ReactNode {
-  const { t } = useTranslation();
   return (
     <BottomSheetBackdrop
       {...props}
@@ -43,14 +45,23 @@ function Backdrop(props: BottomSheetBackdropProps): ReactNode {
       disappearsOnIndex={-1}
       opacity={SCRIM.opacity}
       style={[props.style, styles.backdrop]}
-      accessibilityLabel={t('common.close')}
-      accessibilityHint={t('common.closeSheetHint')}
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
     />
   );
 }
 
-function SheetPanel({ isOpen, onClose, title, message, children }: SheetProps): ReactNode {
+function Background({ style }: BottomSheetBackgroundProps): ReactNode {
   const { colors } = useTheme();
+  return <View style={[style, styles.background, { backgroundColor: colors.background }]} />;
+}
+
+function Handle(): ReactNode {
+  return <View style={[styles.handle, { backgroundColor: useTheme().colors.outline }]} />;
+}
+
+function SheetPanel({ isOpen, onClose, title, message, children }: SheetProps): ReactNode {
   const insets = useSafeAreaInsets();
   const sheetRef = useRef<BottomSheet>(null);
 
@@ -69,8 +80,8 @@ function SheetPanel({ isOpen, onClose, title, message, children }: SheetProps): 
       topInset={insets.top + SPACING.xxl}
       animationConfigs={ENTER_ANIMATION}
       backdropComponent={Backdrop}
-      backgroundStyle={[styles.background, { backgroundColor: colors.background }]}
-      handleIndicatorStyle={[styles.handle, { backgroundColor: colors.outline }]}
+      backgroundComponent={Background}
+      handleComponent={Handle}
       onClose={isOpen ? onClose : undefined}
     >
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
@@ -132,11 +143,17 @@ const styles = StyleSheet.create({
   inert: { pointerEvents: 'none' },
   backdrop: { backgroundColor: SCRIM.color },
   background: {
-    borderRadius: 0,
+    pointerEvents: 'none',
     borderTopLeftRadius: RADII.sheet,
     borderTopRightRadius: RADII.sheet,
   },
-  handle: { width: 36, height: 4 },
+  handle: {
+    alignSelf: 'center',
+    width: 36,
+    height: 4,
+    marginVertical: SPACING.md,
+    borderRadius: RADII.pill,
+  },
   title: { marginBottom: SPACING.sm },
   message: { marginBottom: SPACING.lg },
 });

@@ -3,6 +3,7 @@ import type { Contact, ContactPhone } from '@/types/contact.types';
 import type { Listing } from '@/types/directory.types';
 import type { Language } from '@/types/preferences.types';
 import type { TextRange } from '@/types/ui.types';
+import { joinDetails } from '@/utils/join-details';
 import { formatFullAddress, toContactCard } from '@/utils/listing/contact-card';
 import { getOtherName } from '@/utils/listing/listing-names';
 import { getAddressLine } from '@/utils/listing/listing-text';
@@ -42,13 +43,15 @@ function hasHighlights(line: ResultLine): boolean {
 }
 
 function listQueryDigits({ phoneDigits, tokens }: SearchQuery): string[] {
-  return phoneDigits ? [phoneDigits] : tokens.flatMap((token) => token.phoneDigits ?? []);
+  return [phoneDigits, ...tokens.map((token) => token.phoneDigits)].filter(
+    (digits) => digits !== null,
+  );
 }
 
 function createPhoneLine(phone: ContactPhone, context: ResultContext): ResultLine {
   const label = i18n.t(`common.phoneLabels.${phone.label}`, { lng: context.language });
   const number = context.formatNumber(phone.number);
-  const text = `${label} · ${isolateNumber(number)}`;
+  const text = joinDetails(label, isolateNumber(number));
   const offset = text.lastIndexOf(number);
   const highlights = listQueryDigits(context.query)
     .flatMap((digits) => findDigitHighlights(number, digits))
@@ -56,12 +59,20 @@ function createPhoneLine(phone: ContactPhone, context: ResultContext): ResultLin
   return { text, highlights: mergeRanges(highlights) };
 }
 
+/** Numbers that share an area code all match in part, so the longest match decides. */
 function findMatchedPhone(
   phones: ContactPhone[],
   context: ResultContext,
 ): ContactPhone | undefined {
   if (listQueryDigits(context.query).length === 0) return undefined;
-  return phones.find((phone) => hasHighlights(createPhoneLine(phone, context)));
+  const matchLengths = phones.map((phone) =>
+    createPhoneLine(phone, context).highlights.reduce(
+      (sum, { start, end }) => sum + end - start,
+      0,
+    ),
+  );
+  const longestLength = Math.max(...matchLengths);
+  return longestLength > 0 ? phones[matchLengths.indexOf(longestLength)] : undefined;
 }
 
 /** The postal code is shown only if it matched. */
@@ -80,7 +91,7 @@ function createKeywordLine(
 ): ResultLine {
   const matchedKeywords = keywords.filter((keyword) => hasHighlights(createLine(keyword, context)));
   const keywordText = [...new Set([...matchedKeywords, ...keywords])].join(', ');
-  return createLine([businessType, keywordText].filter(Boolean).join(' · '), context);
+  return createLine(joinDetails(businessType, keywordText), context);
 }
 
 export function getListingLines(listing: Listing, context: ResultContext): ResultLines {

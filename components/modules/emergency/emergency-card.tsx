@@ -56,7 +56,7 @@ export function EmergencyCard(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  container: { paddingTop: SPACING.md },
+  container: { paddingVertical: SPACING.sm },
   // Keeps the focus ring above the rows.
   headerTarget: { zIndex: 1 },
   header: {

@@ -8,6 +8,7 @@ import { useLanguage } from '@/hooks/use-language';
 import { usePlaceCall } from '@/hooks/use-place-call';
 import { usePreference } from '@/hooks/use-preference';
 import type { Listing } from '@/types/directory.types';
+import { joinDetails } from '@/utils/join-details';
 import { toContactCard } from '@/utils/listing/contact-card';
 import { isolateNumber } from '@/utils/phone/format-number';
 
@@ -34,9 +35,7 @@ export function OrganisationRow({
     <Row
       {...rowProps}
       title={name}
-      subtitle={[communityName, number && isolateNumber(formatNumber(number))]
-        .filter(Boolean)
-        .join(' · ')}
+      subtitle={joinDetails(communityName, number && isolateNumber(formatNumber(number)))}
       action={number && <CallButton isFilled name={name} onPress={() => placeCall(number)} />}
       onPress={canOpenDetail ? openDetail : undefined}
     />

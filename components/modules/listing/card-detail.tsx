@@ -39,6 +39,8 @@ export function CardDetail({ card, listing }: CardDetailProps): ReactNode {
   const numbers = useMemo(() => card.phones.map(({ number }) => number), [card.phones]);
   const { canBlock, isBlocked, toggleBlocked } = useNumberBlocking(numbers);
 
+  // Blocking an emergency organisation would also block its call back.
+  const isBlockOffered = canBlock && (isBlocked || !listing?.isEmergency);
   const hasFooter = !isCompact && !isLargeText;
   const buttons = (
     <ButtonGroup>
@@ -77,7 +79,7 @@ export function CardDetail({ card, listing }: CardDetailProps): ReactNode {
       </Gutter>
       <RecentCallsSection numbers={numbers} />
       <RelatedListings phones={card.phones} ownListing={listing} />
-      {canBlock && (
+      {isBlockOffered && (
         <Gutter style={styles.block}>
           <Button
             variant="plain"

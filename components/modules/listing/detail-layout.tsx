@@ -30,7 +30,7 @@ export function DetailLayout({
   const navigation = useNavigation();
   const { colors, isCompact } = useTheme();
   const [isScrolled, setIsScrolled] = useState(false);
-  useToastOffset(footer ? FOOTER_HEIGHT - SPACING.md : 0);
+  useToastOffset(footer ? FOOTER_HEIGHT : 0);
 
   return (
     <Screen>
@@ -53,7 +53,9 @@ export function DetailLayout({
       >
         {children}
       </ScrollView>
-      {!!footer && <Gutter style={styles.footer}>{footer}</Gutter>}
+      {!!footer && (
+        <Gutter style={[styles.footer, { borderTopColor: colors.divider }]}>{footer}</Gutter>
+      )}
     </Screen>
   );
 }
@@ -63,5 +65,5 @@ const styles = StyleSheet.create({
   underAppBar: { marginTop: -SIZES.appBar },
   content: { paddingBottom: SPACING.md },
   regularContent: { paddingTop: SPACING.xxl },
-  footer: { paddingVertical: SPACING.md },
+  footer: { paddingVertical: SPACING.md, borderTopWidth: StyleSheet.hairlineWidth },
 });

@@ -18,6 +18,7 @@ export function ListingNotes({ listing: { details, keywords } }: { listing: List
         <FieldRow
           icon="information-circle-outline"
           title={details}
+          titleProps={{ variant: 'secondary' }}
           subtitle={t('listing.details')}
           value={details}
           hasDivider={!!keywordText}
@@ -27,6 +28,7 @@ export function ListingNotes({ listing: { details, keywords } }: { listing: List
         <FieldRow
           icon="pricetags-outline"
           title={keywordText}
+          titleProps={{ variant: 'secondary' }}
           subtitle={t('listing.keywords')}
           value={keywordText}
           hasDivider={false}

@@ -8,6 +8,7 @@ import { useFormatNumber } from '@/hooks/use-format-number';
 import { usePlaceCall } from '@/hooks/use-place-call';
 import { useTheme } from '@/hooks/use-theme';
 import type { ContactPhone } from '@/types/contact.types';
+import { joinDetails } from '@/utils/join-details';
 import { findMessageNumber } from '@/utils/listing/contact-card';
 import { splitPostDial } from '@/utils/phone/dial-string';
 import { isolateNumber } from '@/utils/phone/format-number';
@@ -39,17 +40,17 @@ export function PhoneRow({ phone, isPrimary, hasDivider }: PhoneRowProps): React
   const { number, postDial } = splitPostDial(formattedNumber);
   const messageNumber = phone.label === 'mobile' ? findMessageNumber([phone]) : null;
   const hasBadge = isPrimary && !messageNumber && !isLargeText;
-  const subtitleParts = [
+  const subtitle = joinDetails(
     t(`common.phoneLabels.${phone.label}`),
     postDial && t('listing.extension', { digits: postDial.slice(1) }),
     isPrimary && !hasBadge && t('listing.primary'),
-  ];
+  );
 
   return (
     <FieldRow
       icon={LABEL_ICONS[phone.label]}
       title={isolateNumber(number)}
-      subtitle={subtitleParts.filter(Boolean).join(' · ')}
+      subtitle={subtitle}
       value={formattedNumber}
       trailing={hasBadge && <Badge tone="primary" label={t('listing.primary')} />}
       action={

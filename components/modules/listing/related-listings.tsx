@@ -14,6 +14,7 @@ import { useFormatNumber } from '@/hooks/use-format-number';
 import { useLanguage } from '@/hooks/use-language';
 import type { ContactPhone } from '@/types/contact.types';
 import type { Listing, ListingMatch } from '@/types/directory.types';
+import { joinDetails } from '@/utils/join-details';
 import { getListingName } from '@/utils/listing/listing-text';
 import { isolateNumber } from '@/utils/phone/format-number';
 import { getListingDialString } from '@/utils/phone/listing-phone';
@@ -41,7 +42,7 @@ function RelatedRow({
     <Row
       leading={<Avatar name={name} isBusiness={listing.kind === 'business'} />}
       title={name}
-      subtitle={`${getCommunityName(listing.communityId)} · ${number}`}
+      subtitle={joinDetails(getCommunityName(listing.communityId), number)}
       trailing={<Icon name="chevron-forward" color="textSecondary" />}
       hasDivider={hasDivider}
       onPress={() =>

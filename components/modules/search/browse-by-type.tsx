@@ -61,7 +61,7 @@ export function BrowseByType({ businessTypes, onSelect, onShowAll }: BrowseByTyp
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap' },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', paddingTop: SPACING.xs },
   target: { flexGrow: 1 },
   tile: {
     flexGrow: 1,

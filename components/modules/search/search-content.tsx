@@ -8,6 +8,7 @@ import { useTheme } from '@/hooks/use-theme';
 
 import { BrowseByType } from './browse-by-type';
 import { BusinessTypeSheet } from './business-type-sheet';
+import { SearchFailure } from './search-failure';
 import { SearchFilterBar } from './search-filter-bar';
 import { SearchResults } from './search-results';
 
@@ -22,7 +23,8 @@ export const SearchContent = memo(function SearchContent({
   onChangeText,
 }: SearchContentProps): ReactNode {
   const { isCompact, isLargeText } = useTheme();
-  const businessTypes = useBusinessTypes(filters.community.communityIds);
+  const { data, hasFailed, retry } = useBusinessTypes(filters.community.communityIds);
+  const businessTypes = data ?? [];
   const [isTypeSheetOpen, setIsTypeSheetOpen] = useState(false);
   const openTypeSheet = (): void => setIsTypeSheetOpen(true);
 
@@ -47,15 +49,19 @@ export const SearchContent = memo(function SearchContent({
         filters={filters}
         header={!isFilterBarFixed && filterBar}
         idleContent={
-          <>
-            <EmergencyCard />
-            <FavouritesStrip />
-            <BrowseByType
-              businessTypes={businessTypes}
-              onSelect={filters.selectBusinessType}
-              onShowAll={openTypeSheet}
-            />
-          </>
+          hasFailed ? (
+            <SearchFailure onRetry={retry} />
+          ) : (
+            <>
+              <EmergencyCard />
+              <FavouritesStrip />
+              <BrowseByType
+                businessTypes={businessTypes}
+                onSelect={filters.selectBusinessType}
+                onShowAll={openTypeSheet}
+              />
+            </>
+          )
         }
         onClear={clearSearch}
       />

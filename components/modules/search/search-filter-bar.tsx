@@ -50,7 +50,7 @@ export function SearchFilterBar({
 }
 
 const styles = StyleSheet.create({
-  bar: { paddingTop: SPACING.xs },
+  bar: { paddingVertical: SPACING.xs },
   row: { flexDirection: 'row' },
   segments: { flexGrow: 1 },
   community: { flexBasis: '37%' },

@@ -1,33 +1,18 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DownloadNeeded } from '@/components/modules/communities/download-needed';
 import { Banner } from '@/components/ui/banner';
-import type { CommunityFilterState } from '@/hooks/use-community-filter';
 import { usePermission } from '@/hooks/use-permission';
+import type { CommunityScope } from '@/types/search.types';
 
 /** Says what the search does not cover, and how to add it. */
-export function SearchHints({ community }: { community: CommunityFilterState }): ReactNode {
+export function SearchHints({ scope }: { scope: CommunityScope }): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { status, requestPermission } = usePermission('contacts');
-  const { scope, availableIds } = community;
 
   return (
     <>
-      {availableIds.length === 0 && (
-        <Banner
-          tone="warning"
-          icon="cloud-download-outline"
-          title={t('search.noDirectory.title')}
-          message={t('search.noDirectory.message')}
-          action={{
-            label: t('search.noDirectory.action'),
-            onPress: () => navigation.navigate('Communities'),
-          }}
-        />
-      )}
       {typeof scope === 'string' ? (
         <DownloadNeeded scope={scope} />
       ) : (

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
 
 import { Banner } from '@/components/ui/banner';
-import { EmptyState } from '@/components/ui/empty-state';
 import { Gutter } from '@/components/ui/gutter';
 import { SkeletonRows } from '@/components/ui/skeleton-rows';
 import { useKeyboardHeight } from '@/components/ui/use-keyboard-height';
@@ -16,8 +15,10 @@ import type { SearchListItem } from '@/types/search.types';
 import { toSearchListItems } from '@/utils/search/list-items';
 import { parseSearchQuery } from '@/utils/text/search-query';
 
+import { NoDirectory } from './no-directory';
 import { NoResults } from './no-results';
 import { ResultListItem } from './result-list-item';
+import { SearchFailure } from './search-failure';
 import { SearchHints } from './search-hints';
 import { SuggestionCard } from './suggestion-card';
 
@@ -51,16 +52,11 @@ export function SearchResults({
 
   const hasItems = items.length > 0;
   const suggestion = hasItems && results?.suggestion;
-  const failure = {
-    icon: 'alert-circle-outline',
-    title: t('search.failed.title'),
-    message: t('search.failed.message'),
-    action: { label: t('common.retry'), icon: 'refresh', onPress: retry },
-  } as const;
 
   function renderEmptyContent(): ReactNode {
+    if (community.isDownloadNeeded) return <NoDirectory />;
     if (!request) return idleContent;
-    if (hasFailed) return <EmptyState isInline {...failure} />;
+    if (hasFailed) return <SearchFailure onRetry={retry} />;
     if (isLoading || !results) return <SkeletonRows />;
     return <NoResults results={results} onApplySuggestion={applySuggestion} onClear={onClear} />;
   }
@@ -81,7 +77,7 @@ export function SearchResults({
           {header}
           {hasItems && hasFailed && (
             <Gutter style={styles.notice}>
-              <Banner tone="danger" {...failure} />
+              <SearchFailure isBanner onRetry={retry} />
             </Gutter>
           )}
           {suggestion && (
@@ -98,7 +94,7 @@ export function SearchResults({
             {(results?.exact.isLimitReached || results?.similar?.isLimitReached) && (
               <Banner message={t('search.limit', { limit: MAX_SEARCH_RESULTS })} />
             )}
-            <SearchHints community={community} />
+            <SearchHints scope={community.scope} />
           </Gutter>
         ) : null
       }
