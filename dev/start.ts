@@ -1,6 +1,7 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 
+import { CONSOLE_LOGINS } from './console-logins';
 import { EXPO_CLI, PROJECT_DIRECTORY } from './local/paths';
 import {
   checkPostgres,
@@ -45,7 +46,12 @@ async function startDevelopment(): Promise<void> {
     previewUrl,
     logLevel: 'info',
   });
-  console.log(`\n  App      ${previewUrl}\n  Server   ${server.url}\n`);
+  const { email, password } = CONSOLE_LOGINS.administrator;
+  console.log(`
+  App      ${previewUrl}
+  Server   ${server.url}
+  Console  ${server.url}/console (${email}, password "${password}")
+`);
   try {
     process.exitCode = await runPreview(server.url);
   } finally {

@@ -5,6 +5,7 @@ import { createServer, type AddressInfo } from 'node:net';
 import { join } from 'node:path';
 import { setTimeout } from 'node:timers/promises';
 
+import { buildEditorAddArguments, CONSOLE_LOGINS } from '@/dev/console-logins';
 import { createSeedSql } from '@/dev/seed/seed-sql';
 
 import { CACHE_DIRECTORY, PROJECT_DIRECTORY } from './paths';
@@ -46,6 +47,9 @@ export function prepareDatabase(databaseUrl: string): void {
   runServerCommand(databaseUrl, ['migrate']);
   if (runSql(databaseUrl, 'SELECT count(*) FROM communities') !== '0') return;
   runSql(databaseUrl, createSeedSql());
+  for (const login of Object.values(CONSOLE_LOGINS)) {
+    runServerCommand(databaseUrl, buildEditorAddArguments(login), login.password);
+  }
 }
 
 /** Returns `port`, or a free port for 0. Rejects with EADDRINUSE if `port` is taken. */

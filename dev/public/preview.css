@@ -30,6 +30,9 @@ body :focus:not(:focus-visible) > * {
 [dir='auto'][style*='font-family'] {
   text-align: -webkit-match-parent;
 }
+body button {
+  text-align: inherit;
+}
 body * {
   scrollbar-width: none;
 }
