@@ -1,5 +1,3 @@
-const androidPreset = require('jest-expo/android/jest-preset');
-
 const shared = {
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
   modulePathIgnorePatterns: ['<rootDir>/.cache', '<rootDir>/android'],
@@ -19,10 +17,6 @@ module.exports = {
       displayName: 'screens',
       preset: 'jest-expo/android',
       testMatch: ['**/*.test.tsx'],
-      // The bottom sheet's worklets need Babel, like those of the libraries that the preset lists.
-      transformIgnorePatterns: androidPreset.transformIgnorePatterns.map(
-        (pattern) => `${pattern}(?!@gorhom)`,
-      ),
       setupFiles: ['react-native-gesture-handler/jestSetup'],
       setupFilesAfterEnv: ['<rootDir>/dev/testing/setup-screen-tests.js'],
     },
