@@ -10,6 +10,7 @@ import { createServices, type Services } from '@/services/create-services';
 import { simulateNetwork } from './backend/simulate-network';
 import { DevPanel } from './preview/dev-panel';
 import { emulateFontScale } from './preview/font-scale';
+import { forwardKeyboardToPhone } from './preview/hardware-keys';
 import { Preview } from './preview/preview';
 import { createPreviewPhone } from './preview/preview-phone';
 import type { FakePhone } from './stand-ins/fake-phone';
@@ -36,6 +37,7 @@ globalThis.services = createServices({
   sqlite: createWasmSqlite(),
 });
 
+forwardKeyboardToPhone(phone.telecom);
 registerRootComponent(() => <Preview phone={phone} services={services} />);
 
 if (parameters.get('panel') !== 'off') {
