@@ -20,15 +20,18 @@ export function useHardwareKeys(): void {
   const isOnboardingComplete = usePreference('isOnboardingComplete');
   const keys = useDialPadKeys();
   const letterSequence = useRef({ text: '', lastKeyAtMs: 0 });
+  // A change of tab shows in the current route only after the next render.
+  const isDialPadOpening = useRef(false);
 
   function isDialPadOpen(): boolean {
     const routeName = navigation?.getCurrentRoute()?.name;
-    return routeName === 'DialPad' || routeName === 'Dialer';
+    return isDialPadOpening.current || routeName === 'DialPad' || routeName === 'Dialer';
   }
 
   /** Clears the field, so that the Call key never dials digits that the user cannot see. */
   function openDialPad(): void {
     keys.clearNumber();
+    isDialPadOpening.current = true;
     if (isOnboardingComplete) navigation?.navigate('Tabs', { screen: 'DialPad' }, { pop: true });
     else navigation?.navigate('Dialer', undefined, { pop: true });
   }
@@ -74,4 +77,12 @@ export function useHardwareKeys(): void {
     );
     return () => subscription.remove();
   }, [telecom]);
+
+  useEffect(
+    () =>
+      navigation?.addListener('state', () => {
+        isDialPadOpening.current = false;
+      }),
+    [navigation],
+  );
 }

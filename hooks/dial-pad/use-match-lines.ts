@@ -10,6 +10,7 @@ import type { Language } from '@/types/preferences.types';
 import type { TextRange } from '@/types/ui.types';
 import { getCallerName } from '@/utils/caller-name';
 import { formatDayAndTime } from '@/utils/date/format-date';
+import { joinDetails } from '@/utils/join-details';
 import { findDigitHighlights } from '@/utils/phone/digit-highlights';
 import { isolateNumber } from '@/utils/phone/format-number';
 import { findKeypadHighlights } from '@/utils/text/highlight';
@@ -55,8 +56,6 @@ export function useMatchLines(match: DialPadMatch, digits: string): [MatchLine, 
     matchedBy === 'name'
       ? getSpelledName(caller, language, digits)
       : { text: getCallerName(caller, language) };
-  const label = needsPhoneLabel(caller)
-    ? ` · ${t(`common.phoneLabels.${caller.phone.label}`)}`
-    : '';
-  return [title, { text: number + label, highlights }];
+  const label = needsPhoneLabel(caller) && t(`common.phoneLabels.${caller.phone.label}`);
+  return [title, { text: joinDetails(number, label), highlights }];
 }

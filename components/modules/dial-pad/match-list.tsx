@@ -72,8 +72,8 @@ const ResultList = memo(function ResultList({ result, filter }: ResultListProps)
         maintainVisibleContentPosition={{ disabled: true }}
         ListFooterComponent={
           <>
-            {matches.length === 0 && <PartyOptions />}
             {isCompact && summary}
+            {matches.length === 0 && <PartyOptions />}
             <DirectoryNote filter={filter} hasFailed={directoryStatus === 'failed'} />
           </>
         }

@@ -6,7 +6,7 @@ import { CommunityFilter } from '@/components/common/community-filter';
 import { AppText } from '@/components/ui/app-text';
 import { Gutter } from '@/components/ui/gutter';
 import { MAX_DIAL_PAD_MATCHES } from '@/config/directory-limits';
-import { MAX_CONTROL_FONT_SCALE, SPACING } from '@/config/theme';
+import { MAX_CONTROL_FONT_SCALE, SIZES, SPACING } from '@/config/theme';
 import type { CommunityFilterState } from '@/hooks/use-community-filter';
 import { usePreference } from '@/hooks/use-preference';
 import type { DialPadResult } from '@/types/dial-pad.types';
@@ -46,5 +46,10 @@ export function MatchSummary({ result, filter }: MatchSummaryProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  summary: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  summary: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    minHeight: SIZES.touchTarget,
+  },
 });

@@ -7,6 +7,7 @@ import {
   usePartyOptions,
   type NumberOption,
 } from '@/hooks/dial-pad/use-number-options';
+import { isShortCode } from '@/utils/phone/service-code';
 
 interface OptionRowsProps {
   options: NumberOption[];
@@ -32,9 +33,11 @@ function OptionRows({ options, onOptionPress }: OptionRowsProps): ReactNode {
   ));
 }
 
-/** What can be done with a typed number that matches no one. */
+/** For a typed number that matches no one. An emergency number gets no offer but Call. */
 export function PartyOptions(): ReactNode {
-  return <OptionRows options={usePartyOptions(useDialPadState('dialString'))} />;
+  const dialString = useDialPadState('dialString');
+  const options = usePartyOptions(dialString);
+  return !isShortCode(dialString) && <OptionRows options={options} />;
 }
 
 export function AllNumberOptions({ onOptionPress }: { onOptionPress(): void }): ReactNode {
