@@ -31,16 +31,21 @@ export async function stageListings(
   connection: SqliteConnection,
   listings: readonly StagedListing[],
 ): Promise<void> {
+  // Without MATERIALIZED, json_each would serialize `value` again for each column.
   await connection.runStatement(
-    `INSERT INTO staged_listing
+    `WITH line AS MATERIALIZED (SELECT value FROM json_each(?))
+    INSERT INTO staged_listing
     SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, value ->> 5,
       value ->> 6, value ->> 7, value ->> 8
-    FROM json_each(?)`,
+    FROM line`,
     [JSON.stringify(listings)],
   );
 }
 
-/** Moves the staged listings to a community that has none, and drops the staging table. */
+/**
+ * Moves the staged listings to a community that has none, and drops the staging table.
+ * The full-text table never changes afterwards, so its segments are merged once, at the end.
+ */
 export async function insertStagedListings(
   connection: SqliteConnection,
   communityIndex: number,
@@ -65,6 +70,7 @@ export async function insertStagedListings(
     FROM staged_listing WHERE business_type IS NOT NULL GROUP BY business_type;
 
     ${getCreateSearchTableSql(communityIndex)};
+    INSERT INTO ${searchTable} (${searchTable}, rank) VALUES ('automerge', 0), ('crisismerge', 256);
     INSERT INTO ${searchTable} (rowid, tokens)
     SELECT ${rowId}, tokens FROM ${rankedListings} ORDER BY name_rank;
     INSERT INTO ${searchTable} (${searchTable}) VALUES ('optimize');

@@ -118,6 +118,15 @@ test('distant spellings do not use up the limit before a close one', async () =>
   expect(closestId).toBe('Kohen');
 });
 
+test('reports a matched word in each script of a listing', async () => {
+  const { installListings, listings } = createTestDirectory();
+  await installListings([createListing({ id: 'Rosenfeld', hebrewName: 'רוזנפלד' })]);
+
+  const { matchedWords } = await findSimilar(listings, 'rozenfeld');
+
+  expect(matchedWords.sort()).toEqual(['rosenfeld', 'רוזנפלד']);
+});
+
 test('reports the words to highlight', async () => {
   const { listings } = await installNames('Kohn Tannenwald');
 

@@ -61,14 +61,13 @@ function scoreListing(
   const words = getListingWords(listing);
   const scored: ScoredListing = { listing, matchedWords: [], distance: 0 };
   for (const queryWord of queryWords) {
-    if ([...words.name, ...words.other].some((word) => word.startsWith(queryWord))) continue;
-    const closest = substitutes.find(
+    const matches = substitutes.filter(
       (substitute) =>
         substitute.queryWord === queryWord && words[substitute.field].includes(substitute.word),
     );
-    if (!closest) continue;
-    scored.matchedWords.push(closest.matchedText);
-    scored.distance += closest.distance;
+    const hasQueryWord = [...words.name, ...words.other].some((word) => word.startsWith(queryWord));
+    scored.matchedWords.push(...matches.map((match) => match.matchedText));
+    if (!hasQueryWord) scored.distance += matches[0]?.distance ?? 0;
   }
   return scored;
 }
