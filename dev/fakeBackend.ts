@@ -15,7 +15,7 @@ import {
 type Schemas = components['schemas'];
 
 export type FailureMode =
-  /** Waits `delayMs` before each response and each chunk. */
+  /** Waits `delayMs` before each response and between chunks. */
   | 'delay'
   /** Every request gets status 500. */
   | 'serverError'
@@ -119,7 +119,7 @@ export function createFakeBackend(): FakeBackend {
     const chunkSize = Math.ceil(bytes.length / CHUNK_COUNT);
     for (let index = 0; index < CHUNK_COUNT; index += 1) {
       const isHalfway = index === CHUNK_COUNT / 2;
-      await applyDelay();
+      if (index > 0) await applyDelay();
       if (isHalfway) await waitWhileStalled(signal);
       if (signal.aborted || (isHalfway && hasFailureMode('dropConnection'))) {
         throw new BackendError('connectionDropped', `the connection closed before chunk ${index}`);

@@ -13,7 +13,7 @@ const countSchema = number().integer().min(0).required();
 
 const dateTimeSchema = string().datetime({ allowOffset: true });
 
-export const communitySchema: ObjectSchema<Schemas['Community']> = object({
+const communitySchema: ObjectSchema<Schemas['Community']> = object({
   id: communityIdSchema,
   name: string().required(),
   hebrewName: string(),

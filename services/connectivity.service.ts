@@ -28,8 +28,11 @@ export function createConnectivityService({
   const store = createStore<NetworkState>(() => ({ connection: 'cellular', isValidated: true }));
 
   async function refreshState(): Promise<NetworkState> {
+    const stateBeforeRead = store.getState();
     try {
-      store.setState(await network.getState());
+      const state = await network.getState();
+      // An event that arrived during the read is newer than its result.
+      if (store.getState() === stateBeforeRead) store.setState(state);
     } catch (error) {
       reportError('read network state', error);
     }

@@ -37,14 +37,14 @@ export interface UpdatesState {
   downloads: Download[];
   /** By community id. Also saved in the subscription, unless the failure prevents that. */
   downloadFailures: Partial<Record<string, UpdateFailure>>;
-  /** The number of running requests for the list of communities. */
-  catalogRequestCount: number;
-  catalogFailure: UpdateFailure | null;
+  runningCheckCount: number;
+  /** Why the last check for updates failed. */
+  checkFailure: UpdateFailure | null;
+  /** True from a check that Wi-Fi only prevented until the next check. */
+  isCheckSkipped: boolean;
   /** The number of finished batches, each of which ends with a refresh of the snapshot. */
   batchCount: number;
   snapshotFailure: UpdateFailure | null;
-  /** True from a check that Wi-Fi only prevented until the next check. */
-  isCheckSkipped: boolean;
 }
 
 export type CommunityStatus =

@@ -4,15 +4,14 @@ const UNIT_BYTES = { kilobytes: 1e3, megabytes: 1e6, gigabytes: 1e9 };
 
 type Unit = keyof typeof UNIT_BYTES;
 
-/** Uses megabytes from 0.1 MB, so that the sizes in one list are comparable at a glance. */
 function selectUnit(sizeBytes: number): Unit {
   if (sizeBytes >= UNIT_BYTES.gigabytes) return 'gigabytes';
-  return sizeBytes >= UNIT_BYTES.megabytes / 10 ? 'megabytes' : 'kilobytes';
+  return sizeBytes >= UNIT_BYTES.megabytes ? 'megabytes' : 'kilobytes';
 }
 
 function formatValue(sizeBytes: number, unit: Unit): string {
   const value = sizeBytes / UNIT_BYTES[unit];
-  if (unit === 'kilobytes') return String(Math.ceil(value));
+  if (unit === 'kilobytes') return String(Math.min(Math.ceil(value), 999));
   return value.toFixed(value < 10 ? 1 : 0);
 }
 

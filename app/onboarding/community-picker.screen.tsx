@@ -21,10 +21,9 @@ export function CommunityPickerScreen({ navigation }: OnboardingScreenProps): Re
   const runAction = useRunAction();
   const savePreferences = useSavePreferences();
   const catalog = useCatalog();
-  const { entries } = useCommunityEntries();
+  const { entries, hasCatalog } = useCommunityEntries();
   const draft = useDraftSelection(entries);
   const { communities, searchAllCommunities } = draft.selection;
-  const hasEntries = entries.length > 0;
 
   function getButtonLabel(): string {
     if (communities.length === 0) return t('onboarding.picker.chooseOne');
@@ -42,7 +41,7 @@ export function CommunityPickerScreen({ navigation }: OnboardingScreenProps): Re
   }
 
   // The app may already be the phone's only dialer, so a missing list must not block the way to it.
-  const footer = hasEntries ? (
+  const footer = hasCatalog ? (
     <Button
       label={getButtonLabel()}
       disabled={communities.length === 0}
@@ -58,7 +57,7 @@ export function CommunityPickerScreen({ navigation }: OnboardingScreenProps): Re
 
   return (
     <OnboardingStep step={3} title={t('onboarding.picker.title')} footer={footer}>
-      {hasEntries ? (
+      {hasCatalog ? (
         <CommunityChecklist entries={entries} {...draft} />
       ) : (
         <CatalogPlaceholder {...catalog} />

@@ -1,4 +1,5 @@
 import type { Community } from '@/types/directory.types';
+import type { UpdateFailure } from '@/types/updates.types';
 import { isCurrent } from '@/utils/community/community-status';
 import { reportError } from '@/utils/report-error';
 
@@ -53,17 +54,24 @@ async function installLatestVersion(context: UpdateContext, job: DownloadJob): P
   }
 }
 
-/** Never rejects: on a full disk, for example, the failure is shown although it is not saved. */
-export async function recordFailure(
-  { directory, connectivity, store }: UpdateContext,
+export function setDownloadFailure(
+  { store }: UpdateContext,
   communityId: string,
-  error: unknown,
-): Promise<void> {
-  const failure = await classifyUpdateError(error, connectivity);
+  failure: UpdateFailure | undefined,
+): void {
   store.setState(({ downloadFailures }) => ({
     downloadFailures: { ...downloadFailures, [communityId]: failure },
   }));
-  await directory
+}
+
+/** Never rejects: on a full disk, for example, the failure is shown although it is not saved. */
+export async function recordFailure(
+  context: UpdateContext,
+  communityId: string,
+  failure: UpdateFailure,
+): Promise<void> {
+  setDownloadFailure(context, communityId, failure);
+  await context.directory
     .updateSubscription(communityId, { status: 'failed', failureReason: failure })
     .catch((saveError: unknown) => reportError('save update failure', saveError));
 }
@@ -81,11 +89,9 @@ async function recordCancellation(
 
 /** Makes the community's listings current. Never rejects: a failure becomes its status. */
 export async function updateCommunity(context: UpdateContext, job: DownloadJob): Promise<void> {
-  const { directory, store } = context;
+  const { directory, connectivity } = context;
   const { communityId, signal } = job;
-  store.setState(({ downloadFailures }) => ({
-    downloadFailures: { ...downloadFailures, [communityId]: undefined },
-  }));
+  setDownloadFailure(context, communityId, undefined);
   try {
     await directory.loadDirectory();
     // Repeats if a check finds another version while this one is being installed.
@@ -95,6 +101,6 @@ export async function updateCommunity(context: UpdateContext, job: DownloadJob):
   } catch (error) {
     if (signal.aborted) return recordCancellation(context, communityId);
     reportError('update community', error);
-    await recordFailure(context, communityId, error);
+    await recordFailure(context, communityId, await classifyUpdateError(error, connectivity));
   }
 }

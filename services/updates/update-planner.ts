@@ -1,12 +1,13 @@
-import type { CommunitySelection } from '@/types/updates.types';
+import type { CommunitySelection, UpdateFailure } from '@/types/updates.types';
 import { isCurrent } from '@/utils/community/community-status';
 import { reportError } from '@/utils/report-error';
 import { createSerialQueue } from '@/utils/serial-queue';
 
 import type { DownloadQueue } from './download-queue';
 import { refreshCatalog } from './refresh-catalog';
-import { recordFailure } from './update-community';
+import { recordFailure, setDownloadFailure } from './update-community';
 import type { UpdateContext } from './update-context';
+import { classifyUpdateError } from './update-error';
 import { canResume, isCheckDue, readTrackedIds } from './update-schedule';
 import { isOnForbiddenMobileData } from './wifi-policy';
 
@@ -51,24 +52,30 @@ export function createUpdatePlanner(context: UpdateContext, queue: DownloadQueue
     queue.addDownloads(listOutdatedIds());
   }
 
-  async function recordFailedCheck(error: unknown): Promise<void> {
+  async function recordFailedCheck(failure: UpdateFailure): Promise<void> {
+    store.setState({ checkFailure: failure });
     const queuedIds = store.getState().downloads.map(({ communityId }) => communityId);
     for (const communityId of listOutdatedIds()) {
-      if (!queuedIds.includes(communityId)) await recordFailure(context, communityId, error);
+      if (!queuedIds.includes(communityId)) await recordFailure(context, communityId, failure);
     }
   }
 
   async function checkCatalog(): Promise<void> {
     await Promise.all([directory.loadDirectory(), connectivity.refreshState()]);
     const isCheckSkipped = isOnForbiddenMobileData(context);
-    store.setState({ isCheckSkipped });
+    store.setState({ isCheckSkipped, checkFailure: null });
     if (isCheckSkipped) return runExclusively(async () => queue.addDownloads(listOutdatedIds()));
+
+    store.setState((state) => ({ runningCheckCount: state.runningCheckCount + 1 }));
     try {
       await refreshCatalog(context);
       await runExclusively(recordCheck);
     } catch (error) {
       reportError('check for updates', error);
-      await runExclusively(() => recordFailedCheck(error));
+      const failure = await classifyUpdateError(error, connectivity);
+      await runExclusively(() => recordFailedCheck(failure));
+    } finally {
+      store.setState((state) => ({ runningCheckCount: state.runningCheckCount - 1 }));
     }
   }
 
@@ -86,7 +93,10 @@ export function createUpdatePlanner(context: UpdateContext, queue: DownloadQueue
     );
     // Deleting comes first, because a full disk cannot save the preferences.
     await queue.removeDownloads(deletedIds);
-    for (const communityId of deletedIds) await directory.removeCommunity(communityId);
+    for (const communityId of deletedIds) {
+      await directory.removeCommunity(communityId);
+      setDownloadFailure(context, communityId, undefined);
+    }
     await preferences.updatePreferences(changes);
     planDownloads(
       readTrackedIds(context).filter(

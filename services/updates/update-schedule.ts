@@ -21,8 +21,10 @@ function isWithinLastDay(time: string | null | undefined): boolean {
 export function isCheckDue(context: UpdateContext): boolean {
   const { communities, subscriptions } = context.directory.store.getState();
   const { searchAllCommunities } = context.preferences.store.getState();
+  const { isCheckSkipped, checkFailure } = context.store.getState();
   return (
-    context.store.getState().isCheckSkipped ||
+    isCheckSkipped ||
+    checkFailure !== null ||
     (searchAllCommunities && communities.length === 0) ||
     readTrackedIds(context).some((id) => !isWithinLastDay(subscriptions[id]?.lastCheckedAt))
   );
@@ -34,7 +36,15 @@ export function canResume({ directory, store }: UpdateContext, communityId: stri
   return status.phase !== 'failed' || isTransientFailure(status.failure);
 }
 
-/** Calls `listener` on a return to the foreground or to Wi-Fi, and after a database reset. */
+function hasFailedOffline({ store }: UpdateContext): boolean {
+  const { checkFailure, downloadFailures } = store.getState();
+  return [checkFailure, ...Object.values(downloadFailures)].includes('offline');
+}
+
+/**
+ * Calls `listener` on a return to the foreground, after a database reset, and when a connection
+ * returns that an update lacked.
+ */
 export function subscribeToTriggers(context: UpdateContext, listener: () => void): Unsubscribe[] {
   const { lifecycle, connectivity, preferences, directory } = context;
   let wasWifiMissing = isWifiMissing(context);
@@ -48,6 +58,10 @@ export function subscribeToTriggers(context: UpdateContext, listener: () => void
   return [
     connectivity.store.subscribe(checkWifi),
     preferences.store.subscribe(checkWifi),
+    connectivity.store.subscribe(({ connection }, previousState) => {
+      const isBackOnline = previousState.connection === 'none' && connection !== 'none';
+      if (isBackOnline && hasFailedOffline(context)) listener();
+    }),
     lifecycle.addListener((isForeground) => {
       if (isForeground) listener();
     }),

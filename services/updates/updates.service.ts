@@ -2,23 +2,28 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { LiveMessage } from '@/types/backend.types';
 import type { Unsubscribe } from '@/types/device.types';
-import type { Community } from '@/types/directory.types';
-import type { CommunitySelection, UpdatesState, UpdateSummary } from '@/types/updates.types';
+import type {
+  CommunitySelection,
+  UpdateFailure,
+  UpdatesState,
+  UpdateSummary,
+} from '@/types/updates.types';
 import { getUpdateSummary } from '@/utils/community/community-status';
-import { runDetached } from '@/utils/report-error';
+import { reportError, runDetached } from '@/utils/report-error';
 import { createSerialQueue } from '@/utils/serial-queue';
 
 import { createDownloadQueue } from './download-queue';
 import { refreshCatalog } from './refresh-catalog';
 import type { UpdatesServiceOptions } from './update-context';
+import { classifyUpdateError } from './update-error';
 import { createUpdatePlanner, type UpdatePlanner } from './update-planner';
 import { readTrackedIds, subscribeToTriggers } from './update-schedule';
 
 /** Functions that change the selection resolve once it is saved; their downloads then continue. */
 export interface UpdatesService {
   store: StoreApi<UpdatesState>;
-  /** Fetches the list of communities into `directory`, on any connection. */
-  refreshCatalog(): Promise<Community[]>;
+  /** Fetches the list of communities into `directory`, on any connection. Null means success. */
+  refreshCatalog(): Promise<UpdateFailure | null>;
   /** "Update now". Resolves when the downloads have ended. */
   checkForUpdates(): Promise<UpdateSummary>;
   /**
@@ -46,11 +51,11 @@ export interface UpdatesService {
 const INITIAL_STATE: UpdatesState = {
   downloads: [],
   downloadFailures: {},
-  catalogRequestCount: 0,
-  catalogFailure: null,
+  runningCheckCount: 0,
+  checkFailure: null,
+  isCheckSkipped: false,
   batchCount: 0,
   snapshotFailure: null,
-  isCheckSkipped: false,
 };
 
 export function createUpdatesService(options: UpdatesServiceOptions): UpdatesService {
@@ -99,7 +104,15 @@ export function createUpdatesService(options: UpdatesServiceOptions): UpdatesSer
     start,
     checkForUpdates,
     runScheduledUpdate,
-    refreshCatalog: () => refreshCatalog(context),
+    async refreshCatalog() {
+      try {
+        await refreshCatalog(context);
+        return null;
+      } catch (error) {
+        reportError('refresh catalog', error);
+        return classifyUpdateError(error, connectivity);
+      }
+    },
     cancelDownloads: planner.cancelDownloads,
     handleLiveMessage({ type, communityId }) {
       if (type !== 'directory' || !readTrackedIds(context).includes(communityId)) return;

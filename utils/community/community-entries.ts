@@ -15,8 +15,9 @@ export interface TotalProgress {
   fraction: number;
 }
 
-/** The share of a community's progress that its download makes up; the rest is installation. */
+/** The shares of a community's progress. The remainder is indexing, which reports no progress. */
 const DOWNLOAD_SHARE = 0.7;
+const IMPORT_SHARE = 0.25;
 
 const PHASES_BY_PRIORITY: CommunityStatus['phase'][] = [
   'downloading',
@@ -63,23 +64,35 @@ export function groupByRegion(
     .sort((first, second) => getRank(second) - getRank(first));
 }
 
-export function sumSizeBytes(entries: readonly CommunityEntry[]): number {
-  return entries.reduce((sum, { community }) => sum + community.sizeBytes, 0);
+/** `getShare` gives the part of each community's size that counts. */
+export function sumSizeBytes(
+  entries: readonly CommunityEntry[],
+  getShare: (status: CommunityStatus) => number = () => 1,
+): number {
+  return entries.reduce(
+    (sum, { community, status }) => sum + community.sizeBytes * getShare(status),
+    0,
+  );
+}
+
+function getReceivedShare(status: CommunityStatus): number {
+  if (status.phase === 'downloading') return status.fraction;
+  return status.phase === 'installing' || status.phase === 'installed' ? 1 : 0;
+}
+
+function getCompletedShare(status: CommunityStatus): number {
+  if (status.phase === 'installed') return 1;
+  const importedShare = status.phase === 'installing' ? status.fraction : 0;
+  return DOWNLOAD_SHARE * getReceivedShare(status) + IMPORT_SHARE * importedShare;
 }
 
 export function getTotalProgress(entries: readonly CommunityEntry[]): TotalProgress {
-  let receivedBytes = 0;
-  let installedBytes = 0;
-  for (const { community, status } of entries) {
-    if (status.phase === 'downloading') receivedBytes += status.fraction * community.sizeBytes;
-    if (status.phase === 'installing' || status.phase === 'installed') {
-      receivedBytes += community.sizeBytes;
-      installedBytes += (status.phase === 'installing' ? status.fraction : 1) * community.sizeBytes;
-    }
-  }
   const totalBytes = sumSizeBytes(entries);
-  const completedBytes = installedBytes + DOWNLOAD_SHARE * (receivedBytes - installedBytes);
-  return { receivedBytes, totalBytes, fraction: totalBytes > 0 ? completedBytes / totalBytes : 0 };
+  return {
+    receivedBytes: sumSizeBytes(entries, getReceivedShare),
+    totalBytes,
+    fraction: totalBytes > 0 ? sumSizeBytes(entries, getCompletedShare) / totalBytes : 0,
+  };
 }
 
 /** The status that stands for all of `entries`: the one that most needs the user's attention. */

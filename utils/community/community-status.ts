@@ -62,14 +62,14 @@ export function getUpdateSummary(
   if (updates.downloads.some(({ state }) => state.phase !== 'waitingForWifi')) {
     return { phase: 'downloading' };
   }
-  if (updates.catalogRequestCount > 0) return { phase: 'checking' };
+  if (updates.runningCheckCount > 0) return { phase: 'checking' };
   if (updates.isCheckSkipped || updates.downloads.length > 0) return { phase: 'skipped' };
 
   const statuses = listTrackedIds(selection, directory).map((id) =>
     getCommunityStatus(id, directory, updates),
   );
   const downloadFailure = statuses.find((status) => status.phase === 'failed')?.failure;
-  const failure = updates.catalogFailure ?? downloadFailure ?? updates.snapshotFailure;
+  const failure = updates.checkFailure ?? downloadFailure ?? updates.snapshotFailure;
   if (failure) return { phase: 'failed', failure };
   return { phase: statuses.every(({ phase }) => phase === 'installed') ? 'current' : 'pending' };
 }

@@ -1,8 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { RoundButton } from '@/components/ui/round-button';
+import { SPACING, TYPOGRAPHY } from '@/config/theme';
 import { useTheme } from '@/hooks/use-theme';
 
 export function EmergencyButton(): ReactNode {
@@ -15,7 +17,13 @@ export function EmergencyButton(): ReactNode {
       icon="medical"
       label={t('common.header.emergency')}
       isLabelVisible={!isCompact}
+      style={!isCompact && styles.labelled}
       onPress={() => navigation.navigate('Emergency')}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  // Balances the label, so that the circle lines up with the back button.
+  labelled: { marginTop: TYPOGRAPHY.micro.lineHeight + SPACING.sm, marginBottom: SPACING.xs },
+});
