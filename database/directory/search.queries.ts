@@ -1,6 +1,7 @@
 import type { SqliteConnection } from '@/types/sqlite.types';
 
 import type { ListingFilter } from './listing-filter';
+import { mergeByName } from './name-order.queries';
 import { getSearchTableName } from './search-index';
 
 /** A group of results that ranks above the groups after it. */
@@ -9,8 +10,9 @@ export interface SearchTier {
   communityIndexes: readonly number[];
 }
 
-/** Returns a query for each community's first `limit` matches by name. */
+/** Returns a query that selects `column` from each community's first `limit` matches by name. */
 function createMatchQuery(
+  column: string,
   { filter, communityIndexes }: SearchTier,
   limit: number,
 ): { sql: string; parameters: string[] } {
@@ -20,7 +22,7 @@ function createMatchQuery(
     ? `CROSS JOIN listing ON row_id = search.rowid AND ${confirmation}`
     : '';
   const branches = communityIndexes.map(
-    (communityIndex) => `SELECT * FROM (
+    (communityIndex) => `SELECT ${column} FROM (
       SELECT search.rowid AS row_id FROM ${getSearchTableName(communityIndex)}(?1) AS search ${join}
       ORDER BY search.rowid LIMIT ${limit})`,
   );
@@ -34,14 +36,12 @@ async function selectTierRowIds(
   limit: number,
 ): Promise<number[]> {
   if (tier.communityIndexes.length === 0) return [];
-  const { sql, parameters } = createMatchQuery(tier, limit);
-  const [row] = await connection.selectRows<{ rowIds: string }>(
-    `SELECT json_group_array(row_id ORDER BY sort_key, row_id) AS rowIds FROM (
-      SELECT row_id, sort_key FROM (${sql}) CROSS JOIN listing USING (row_id)
-      ORDER BY sort_key, row_id LIMIT ${limit})`,
-    parameters,
-  );
-  return JSON.parse(row?.rowIds ?? '[]');
+  const { sql, parameters } = createMatchQuery('json_group_array(row_id) AS rowIds', tier, limit);
+  const rows = await connection.selectRows<{ rowIds: string }>(sql, parameters);
+  const lists = rows
+    .map((row): number[] => JSON.parse(row.rowIds))
+    .filter((list) => list.length > 0);
+  return mergeByName(connection, lists, limit);
 }
 
 /** Cheaper than selecting the matches, because it reads no names. Requires a community. */
@@ -50,7 +50,7 @@ export async function hasMoreMatchesThan(
   tier: SearchTier,
   matchCount: number,
 ): Promise<boolean> {
-  const { sql, parameters } = createMatchQuery(tier, matchCount + 1);
+  const { sql, parameters } = createMatchQuery('row_id', tier, matchCount + 1);
   const rows = await connection.selectRows(`${sql} LIMIT 1 OFFSET ${matchCount}`, parameters);
   return rows.length > 0;
 }

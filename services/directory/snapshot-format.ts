@@ -1,4 +1,5 @@
 import type { ListedNumber } from '@/database/directory/number.queries';
+import type { Community } from '@/types/directory.types';
 import type { Language, Preferences } from '@/types/preferences.types';
 import { getAddressLine, getCommunityName, getListingName } from '@/utils/listing/listing-text';
 
@@ -11,7 +12,7 @@ import { rankListedNumbers } from './rank-listed-numbers';
 export interface SnapshotInputs {
   language: Language;
   selectedCommunityIds: readonly string[];
-  communityNames: Map<string, string>;
+  communitiesById: Map<string, Community>;
   /** Changes whenever the other fields or the listings do. */
   revision: string;
 }
@@ -24,18 +25,17 @@ export function getSnapshotInputs(
   { communities, subscriptions }: DirectoryState,
   { language, communities: selectedCommunityIds }: Preferences,
 ): SnapshotInputs {
-  const communityNames = new Map<string, string>();
+  const communitiesById = new Map(communities.map((community) => [community.id, community]));
   const revisionParts: string[] = [];
   for (const community of communities) {
     const checksum = subscriptions[community.id]?.installedSha256;
     if (!checksum) continue;
     const name = getCommunityName(community, language);
     const selection = selectedCommunityIds.includes(community.id) ? 'selected' : 'other';
-    communityNames.set(community.id, name);
     revisionParts.push(`${checksum.slice(0, REVISION_CHECKSUM_LENGTH)},${selection},${name}`);
   }
   const revision = replaceSeparators([language, ...revisionParts.sort()].join(';'));
-  return { language, selectedCommunityIds, communityNames, revision };
+  return { language, selectedCommunityIds, communitiesById, revision };
 }
 
 function replaceSeparators(value: string): string {
@@ -48,15 +48,18 @@ export function formatSnapshotHeader({ revision }: SnapshotInputs): string {
 
 function formatRow(
   { matchKey, matchNumber, listing, phone }: ListedNumber,
-  { language, communityNames }: SnapshotInputs,
+  { language, communitiesById }: SnapshotInputs,
 ): string {
+  const community = communitiesById.get(listing.communityId);
+  // The call screen shows the community below the address.
+  const isCityRepeated = listing.city === community?.name || listing.city === community?.hebrewName;
   const fields = [
     matchKey,
     matchNumber,
     replaceSeparators(listing.id),
     replaceSeparators(getListingName(listing, language)),
-    replaceSeparators(getAddressLine(listing)),
-    replaceSeparators(communityNames.get(listing.communityId) ?? ''),
+    replaceSeparators(isCityRepeated ? listing.street : getAddressLine(listing)),
+    replaceSeparators(community ? getCommunityName(community, language) : ''),
     listing.kind,
     phone.label,
   ];
