@@ -73,6 +73,7 @@ const CALL_COLORS: Colors = {
   call: '#148743',
   danger: '#dc2f18',
   onDanger: '#ffffff',
+  dangerContainer: '#ffffff',
 };
 
 export const CALL_GRADIENT = ['#3d090b', '#1f0708', '#100506'] as const;

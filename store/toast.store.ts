@@ -11,7 +11,7 @@ export interface ToastState {
   /** Replaces the visible toast, if any. */
   showToast(options: ToastOptions): void;
   hideToast(): void;
-  /** Returns the function that removes the host. */
+  /** A sheet's host hides the toast, which would cover its buttons. Returns the removal function. */
   addHost(hostId: string): () => void;
   setBottomOffset(bottomOffset: number): void;
 }
@@ -25,7 +25,10 @@ export function createToastStore(): StoreApi<ToastState> {
     showToast: (options) => set({ toast: { ...options, id: nextToastId++ } }),
     hideToast: () => set({ toast: null }),
     addHost(hostId) {
-      set(({ hostIds }) => ({ hostIds: [...hostIds, hostId] }));
+      set(({ hostIds, toast }) => ({
+        hostIds: [...hostIds, hostId],
+        toast: hostIds.length > 0 ? null : toast,
+      }));
       return () => set(({ hostIds }) => ({ hostIds: hostIds.filter((id) => id !== hostId) }));
     },
     setBottomOffset: (bottomOffset) => set({ bottomOffset }),

@@ -30,7 +30,9 @@ function useDebouncedText(text: string): string {
 
   useEffect(() => {
     scheduleUpdate(text);
-    if (text === '') scheduleUpdate.flush();
+    if (text !== '') return;
+    scheduleUpdate.flush();
+    scheduleUpdate.cancel();
   }, [scheduleUpdate, text]);
   useEffect(() => () => scheduleUpdate.cancel(), [scheduleUpdate]);
 

@@ -42,9 +42,11 @@ function hasHighlights(line: ResultLine): boolean {
   return line.highlights.length > 0;
 }
 
-function listQueryDigits({ phoneDigits, tokens }: SearchQuery): string[] {
-  return [phoneDigits, ...tokens.map((token) => token.phoneDigits)].filter(
-    (digits) => digits !== null,
+function findNumberHighlights(number: string, { phoneDigits, tokens }: SearchQuery): TextRange[] {
+  const wholeQueryRanges = findDigitHighlights(number, phoneDigits ?? '');
+  if (wholeQueryRanges.length > 0) return wholeQueryRanges;
+  return mergeRanges(
+    tokens.flatMap((token) => findDigitHighlights(number, token.phoneDigits ?? '')),
   );
 }
 
@@ -53,10 +55,11 @@ function createPhoneLine(phone: ContactPhone, context: ResultContext): ResultLin
   const number = context.formatNumber(phone.number);
   const text = joinDetails(label, isolateNumber(number));
   const offset = text.lastIndexOf(number);
-  const highlights = listQueryDigits(context.query)
-    .flatMap((digits) => findDigitHighlights(number, digits))
-    .map(({ start, end }) => ({ start: start + offset, end: end + offset }));
-  return { text, highlights: mergeRanges(highlights) };
+  const highlights = findNumberHighlights(number, context.query).map(({ start, end }) => ({
+    start: start + offset,
+    end: end + offset,
+  }));
+  return { text, highlights };
 }
 
 /** Numbers that share an area code all match in part, so the longest match decides. */
@@ -64,7 +67,8 @@ function findMatchedPhone(
   phones: ContactPhone[],
   context: ResultContext,
 ): ContactPhone | undefined {
-  if (listQueryDigits(context.query).length === 0) return undefined;
+  const { phoneDigits, tokens } = context.query;
+  if (!phoneDigits && !tokens.some((token) => token.phoneDigits)) return undefined;
   const matchLengths = phones.map((phone) =>
     createPhoneLine(phone, context).highlights.reduce(
       (sum, { start, end }) => sum + end - start,
