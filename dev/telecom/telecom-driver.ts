@@ -15,7 +15,7 @@ import { splitPostDial } from '@/utils/phone/dial-string';
 import type { CallRegistry } from './call-registry';
 import { findBlockedEntries } from './fake-blocked-numbers';
 import { requestLaunch, setRole } from './fake-system';
-import type { Phone } from './phone-state';
+import type { Phone, TelecomRequest } from './phone-state';
 import { toCallLogRow, type PastCall } from './sample-call-history';
 
 const SIM_ACCOUNTS: PhoneAccount[] = [
@@ -42,6 +42,8 @@ export interface TelecomDriver {
   pressHardwareKey(key: string, isLongPress?: boolean): void;
   /** Replaces the call log. */
   setCallHistory(calls: PastCall[]): void;
+  /** The values of the app's requests of one type, oldest first. */
+  listRequests(type: TelecomRequest['type']): string[];
 }
 
 function toKeyEvent(
@@ -112,5 +114,7 @@ export function createTelecomDriver(phone: Phone, registry: CallRegistry): Telec
         .map((call, index) => toCallLogRow(call, String(lastId - index), nowMs));
       store.setState({ callLog, lastId });
     },
+    listRequests: (type) =>
+      store.getState().requests.flatMap((request) => (request.type === type ? request.value : [])),
   };
 }

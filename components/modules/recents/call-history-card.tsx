@@ -9,7 +9,6 @@ import { useLanguage } from '@/hooks/use-language';
 import { useToday } from '@/hooks/use-today';
 import type { CallLogEntry } from '@/types/call-log.types';
 import { formatDayAndTime, formatDuration } from '@/utils/date/format-date';
-import { joinDetails } from '@/utils/join-details';
 
 import { DirectionIcon } from './direction-icon';
 
@@ -22,9 +21,14 @@ function CallHistoryRow({ call }: { call: CallLogEntry }): ReactNode {
   return (
     <View accessible style={styles.row}>
       <DirectionIcon direction={call.direction} />
-      <AppText variant="secondary" color="textSecondary" style={styles.summary}>
-        {joinDetails(t(`recents.directions.${call.direction}`), time)}
-      </AppText>
+      <View style={styles.summary}>
+        <AppText variant="label" color={call.direction === 'missed' ? 'danger' : 'text'}>
+          {t(`recents.directions.${call.direction}`)}
+        </AppText>
+        <AppText variant="secondary" color="textSecondary">
+          {time}
+        </AppText>
+      </View>
       {call.durationSec > 0 && (
         <AppText variant="secondary" color="textSecondary">
           {formatDuration(call.durationSec, language)}
@@ -54,6 +58,6 @@ export function CallHistoryCard({ calls }: { calls: readonly CallLogEntry[] }): 
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.md, paddingVertical: SPACING.md },
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   summary: { flex: 1 },
 });

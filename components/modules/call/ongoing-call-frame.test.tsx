@@ -1,0 +1,32 @@
+import { screen } from '@testing-library/react-native';
+
+import { pressButton, runAndSettle } from '@/dev/testing/calls';
+import { renderApp } from '@/dev/testing/render-app';
+
+const BAR_LABEL = 'Return to call: Dovid Rosenfeld';
+
+async function leaveCallScreen() {
+  const { telecom } = (await renderApp()).phone;
+  await runAndSettle(async () => {
+    await telecom.placeCall('+18455550142');
+    await telecom.closeCallScreen();
+  });
+  await screen.findByRole('button', { name: BAR_LABEL });
+  return telecom;
+}
+
+test('the bar returns to the call screen', async () => {
+  const telecom = await leaveCallScreen();
+
+  await pressButton(BAR_LABEL);
+
+  expect(telecom.store.getState().isCallScreenVisible).toBe(true);
+});
+
+test('the bar goes when the call ends', async () => {
+  const telecom = await leaveCallScreen();
+
+  await runAndSettle(() => telecom.hangUpRemotely());
+
+  expect(screen.queryByRole('button', { name: BAR_LABEL })).toBeNull();
+});
