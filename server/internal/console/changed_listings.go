@@ -26,9 +26,16 @@ func describeChanges(changes []importplan.Change, countryCode string) []changedL
 		for _, field := range listing.TemplateFields {
 			if before[field] != after[field] {
 				described[index].Fields = append(described[index].Fields,
-					changedField{Label: strings.ReplaceAll(string(field), "_", " "), Before: before[field], After: after[field]})
+					changedField{Label: formatFieldLabel(field), Before: before[field], After: after[field]})
 			}
 		}
 	}
 	return described
+}
+
+func formatFieldLabel(field listing.Field) string {
+	if field == listing.FieldID {
+		return "Office ID"
+	}
+	return strings.ToUpper(string(field[:1])) + strings.ReplaceAll(string(field[1:]), "_", " ")
 }

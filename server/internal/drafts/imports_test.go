@@ -116,6 +116,17 @@ func TestImportGivesAReturningListingItsID(t *testing.T) {
 	assert.Equal(t, expectedID, f.findID("Dovid Rosen"))
 }
 
+func TestImportPrefersACurrentListingToItsRemovedDuplicate(t *testing.T) {
+	f := newFixture(t)
+	f.importFile("name,phone\nDovid Rosen,8455550101\nDovid Rosen,8455550101")
+	f.importFile("name,phone,city\nDovid Rosen,8455550101,Monsey")
+	expectedID := f.findID("Dovid Rosen")
+
+	f.importFile("name,phone\nDovid Rosen,8455550101")
+
+	assert.Equal(t, expectedID, f.findID("Dovid Rosen"))
+}
+
 func TestImportNeverPublishesWhatWasPrivate(t *testing.T) {
 	f := newFixture(t)
 	const stranger = "9,Leah Gross,8455550102,5 Elm"

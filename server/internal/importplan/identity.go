@@ -41,6 +41,9 @@ func newIdentities(listings []*listing.Listing) []*identity {
 
 // listContentKeys tells apart duplicates, so that an export finds each of them again.
 func (i *identity) listContentKeys(countryCode string) []string {
+	if i.isFormer {
+		return nil
+	}
 	content := listing.NormalizeText(i.listing, countryCode)
 	content.ID = ""
 	return []string{listing.ComputeChecksum(content)}

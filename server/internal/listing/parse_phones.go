@@ -15,6 +15,8 @@ const shortCodeNote = "(short code)"
 const extensionWords = `extension|extn|ext|x|שלוחה|של['׳]`
 
 var (
+	tooManyPhonesMessage = fmt.Sprintf("There are more than %d numbers. Remove some.", MaxPhoneCount)
+
 	labelByField = map[Field]Label{
 		FieldHome: LabelHome, FieldMobile: LabelMobile, FieldWork: LabelWork, FieldFax: LabelFax,
 	}
@@ -64,15 +66,21 @@ func (p *parser) parsePhones(kind Kind) []Phone {
 		}
 	}
 	if len(phones) > MaxPhoneCount {
-		p.addError(FieldPhone, "", fmt.Sprintf("There are more than %d numbers. Remove some.", MaxPhoneCount))
+		p.addError(FieldPhone, "", tooManyPhonesMessage)
 	}
 	return phones
 }
 
 // splitPhoneEntries returns the text of each number in the field.
 func (p *parser) splitPhoneEntries(field Field) []string {
+	const maxDigitCountPerPhone = 25
+	text := p.parseMultilineText(field)
+	if countDigits(text) > MaxPhoneCount*maxDigitCountPerPhone {
+		p.addError(field, "", tooManyPhonesMessage)
+		return nil
+	}
 	var entries []string
-	for line := range strings.Lines(p.parseMultilineText(field)) {
+	for line := range strings.Lines(text) {
 		line = restoreNumber(strings.TrimSpace(line))
 		if isRoundedNumber(line) {
 			p.reject(field, line, roundedNumberReason)

@@ -17,9 +17,12 @@ const (
 	MaxProblemCount = 500
 
 	maxUnzippedBytes = 400 << 20
+	maxBufferedBytes = 100 << 20
 	maxColumnCount   = 200
 	maxTitleRowCount = 50
 )
+
+const oversizedMessage = "The workbook is too large once unzipped. Copy the listings alone into a new workbook."
 
 var (
 	zipSignature          = []byte("PK\x03\x04")

@@ -28,9 +28,11 @@ type table struct {
 	// header is nil until a row has both a name column and a phone column.
 	header        *header
 	titleRowCount int
-	records       []record
-	errors        []Problem
-	warnings      []Problem
+	// textBytes is bounded, because many cells of a small workbook can refer to one long string.
+	textBytes int
+	records   []record
+	errors    []Problem
+	warnings  []Problem
 }
 
 // addRow copies cells. It skips empty rows, title rows and repetitions of the header, and returns
@@ -45,8 +47,13 @@ func (t *table) addRow(number int, cells []string) *Problem {
 			"There are more than %d columns. Delete those that the directory does not need.", maxColumnCount)}
 	}
 	row.cells = slices.Clone(cells)
+	for _, cell := range cells {
+		t.textBytes += len(cell)
+	}
 
 	switch {
+	case t.textBytes > maxBufferedBytes:
+		return &Problem{Message: oversizedMessage}
 	case len(cells) == 0:
 	case t.header == nil:
 		return t.addTitleOrHeader(row)

@@ -32,8 +32,7 @@ func readListingWorksheet(content []byte) (result *table, problem *Problem, err 
 		return nil, nil, fmt.Errorf("open archive: %w", err)
 	}
 	if isOversized(archive) {
-		return nil, &Problem{Message: "The workbook is too large once unzipped. " +
-			"Copy the listings alone into a new workbook, or save it as “CSV UTF-8”."}, nil
+		return nil, &Problem{Message: oversizedMessage}, nil
 	}
 	workbook, err := excelize.OpenReader(bytes.NewReader(content), excelize.Options{
 		UnzipSizeLimit: maxUnzippedBytes, UnzipXMLSizeLimit: maxBufferedPartBytes,
@@ -69,11 +68,11 @@ func isOversized(archive *zip.Reader) bool {
 			bufferedBytes += size
 		}
 	}
-	return totalBytes > maxUnzippedBytes || bufferedBytes > 2*MaxFileBytes
+	return totalBytes > maxUnzippedBytes || bufferedBytes > maxBufferedBytes
 }
 
 func chooseWorksheet(workbook *excelize.File) (*table, string, *Problem, error) {
-	if workbook.SheetCount == 0 && len(workbook.GetSheetList()) == 0 {
+	if len(workbook.GetSheetList()) == 0 {
 		return nil, "", nil, errors.New("no worksheet")
 	}
 	var chosen *table

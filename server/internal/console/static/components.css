@@ -45,6 +45,9 @@
 .banner .icon {
   margin-top: 2px;
 }
+.banner bdi {
+  display: inline-block;
+}
 .banner p {
   white-space: pre-line;
 }

@@ -163,6 +163,7 @@ main,
   .sidebar-footer {
     gap: 8px;
     margin-top: auto;
+    font-size: 0.875rem;
   }
 }
 
@@ -175,6 +176,22 @@ main,
   .signed-in main {
     padding: 16px 16px 24px;
   }
+  .welcome {
+    grid-auto-flow: column;
+    align-items: center;
+    gap: 16px;
+    padding: 24px;
+    text-align: left;
+  }
+  .welcome img {
+    width: 56px;
+    height: 56px;
+    margin: 0;
+    box-shadow: none;
+  }
+  .welcome-name {
+    font-size: 1.5rem;
+  }
   .sidebar {
     justify-content: space-between;
     gap: 4px;
@@ -185,6 +202,7 @@ main,
     gap: 8px;
   }
   .brand small,
+  .welcome-name + p,
   .nav-heading,
   .sidebar-footer {
     display: none;
@@ -194,19 +212,20 @@ main,
     gap: 4px;
   }
   .console-nav .nav-link {
-    justify-content: center;
-    width: 44px;
-    height: 44px;
-    border: 1px solid var(--divider);
-    border-radius: 50%;
+    flex-direction: column;
+    gap: 2px;
+    min-width: 44px;
     color: var(--primary);
+    font-size: 0.6875rem;
+    font-weight: 700;
+    white-space: nowrap;
   }
-  .console-nav span {
-    position: absolute;
-    width: 1px;
-    height: 1px;
-    overflow: hidden;
-    clip-path: inset(50%);
+  .console-nav .icon {
+    width: 36px;
+    height: 36px;
+    padding: 8px;
+    border: 1px solid;
+    border-radius: 50%;
   }
   .community-nav {
     position: fixed;
@@ -230,8 +249,14 @@ main,
     padding: 5px;
     border-radius: var(--radius-pill);
   }
-  .console-nav [aria-current],
-  .community-nav [aria-current] .icon {
+  .nav-link[aria-current] .icon {
     background: var(--primary-container);
+  }
+}
+
+@media (width < 360px) {
+  .brand-text {
+    width: 0;
+    overflow: hidden;
   }
 }

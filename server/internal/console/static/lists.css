@@ -77,6 +77,9 @@
   text-overflow: ellipsis;
   white-space: nowrap;
 }
+.rows .row:has(.date-tile) {
+  padding-block: 14px;
+}
 .caption {
   margin-top: 2px;
   font-size: 0.75rem;
@@ -128,9 +131,6 @@ details > small {
 .differences dt,
 .differences del {
   color: var(--text-secondary);
-}
-.differences dt::first-letter {
-  text-transform: uppercase;
 }
 .differences ins {
   padding: 1px 6px;

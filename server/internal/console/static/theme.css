@@ -123,6 +123,7 @@ body {
     sans-serif;
   font-variant-ligatures: none;
   overflow-wrap: anywhere;
+  text-wrap: pretty;
 }
 h1 {
   font-size: 1.75rem;
