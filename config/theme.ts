@@ -14,6 +14,7 @@ const LIGHT_COLORS = {
   success: '#0e6b36',
   successContainer: '#e4f4e9',
   danger: '#d02a12',
+  dangerButton: '#d02a12',
   onDanger: '#ffffff',
   dangerContainer: '#fff2ec',
   warning: '#744700',
@@ -45,6 +46,7 @@ const DARK_COLORS: Colors = {
   success: '#7fdba3',
   successContainer: '#15301f',
   danger: '#ff8159',
+  dangerButton: '#ff8159',
   onDanger: '#2b0900',
   dangerContainer: '#38190f',
   warning: '#f3c977',
@@ -59,7 +61,7 @@ const DARK_COLORS: Colors = {
 
 /**
  * The call screens look the same in both system themes. `surface` is a control, `primary` an
- * active control, `call` Answer, `danger` Decline and End (a fill, never text), `warning` a hold.
+ * active control, `call` Answer, `dangerButton` Decline and End, and `warning` a hold.
  */
 const CALL_COLORS: Colors = {
   ...DARK_COLORS,
@@ -71,9 +73,8 @@ const CALL_COLORS: Colors = {
   primary: '#fbf1ef',
   onPrimary: '#5d0201',
   call: '#148743',
-  danger: '#dc2f18',
+  dangerButton: '#dc2f18',
   onDanger: '#ffffff',
-  dangerContainer: '#ffffff',
 };
 
 export const CALL_GRADIENT = ['#3d090b', '#1f0708', '#100506'] as const;

@@ -25,7 +25,7 @@ export const BUTTON_VARIANTS = {
   plain: { foreground: 'textSecondary', feedback: 'tint' },
   call: { foreground: 'onCall', background: 'call', feedback: 'dim' },
   callTonal: { foreground: 'success', background: 'successContainer', feedback: 'tint' },
-  danger: { foreground: 'onDanger', background: 'danger', feedback: 'dim' },
+  danger: { foreground: 'onDanger', background: 'dangerButton', feedback: 'dim' },
   dangerOutline: { foreground: 'danger', border: 'danger', feedback: 'tint' },
 } as const satisfies Record<string, ButtonAppearance>;
 
