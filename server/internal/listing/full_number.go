@@ -69,6 +69,13 @@ func (n *fullNumber) isPossible() bool {
 	return phonenumbers.IsPossibleNumberWithReason(n.parsed) == phonenumbers.IS_POSSIBLE
 }
 
+// hasUsualLength reports whether n is as long as a mobile number of countryCode.
+func (n *fullNumber) hasUsualLength(countryCode string) bool {
+	example := phonenumbers.GetExampleNumberForType(countryCode, phonenumbers.MOBILE)
+	return example != nil && n.parsed.GetCountryCode() == example.GetCountryCode() &&
+		!n.parsed.GetItalianLeadingZero() && len(n.e164) == len(phonenumbers.Format(example, phonenumbers.E164))
+}
+
 func (n *fullNumber) format(countryCode string) string {
 	if phonenumbers.IsValidNumberForRegion(n.parsed, countryCode) {
 		return phonenumbers.Format(n.parsed, phonenumbers.NATIONAL)

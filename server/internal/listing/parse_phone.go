@@ -70,8 +70,8 @@ func isKnownShortCode(digits, countryCode string) bool {
 		phonenumbers.IsValidShortNumberForRegion(number, countryCode)
 }
 
-// parseFullNumber accepts a national number only if it is valid, because it may belong to another
-// country. A number with a country code need only be possible.
+// parseFullNumber only warns about a number in an unknown range, which may be newer than
+// libphonenumber's data. Without a country code the test is stricter: it may be a foreign number.
 func (p *parser) parseFullNumber(field Field, entry phoneEntry) *fullNumber {
 	number := parseNumber(entry.number, p.countryCode)
 	switch {
@@ -84,7 +84,7 @@ func (p *parser) parseFullNumber(field Field, entry phoneEntry) *fullNumber {
 			p.warn(field, entry.text, "has letters, and was read as "+number.format(p.countryCode)+".")
 		}
 		return number
-	case strings.Contains(entry.number, "+") && number.isPossible():
+	case strings.Contains(entry.number, "+") && number.isPossible(), number.hasUsualLength(p.countryCode):
 		p.warn(field, entry.text, "is not in a known range of numbers. Check it.")
 		return number
 	default:

@@ -159,6 +159,14 @@ func TestParseWarnsAboutAnInternationalNumberOutsideKnownRanges(t *testing.T) {
 	assert.True(t, problems[0].IsWarning)
 }
 
+func TestParseWarnsAboutANationalNumberOfTheUsualLengthOutsideKnownRanges(t *testing.T) {
+	phones, problems := parsePhoneCell("07700 900117", "GB")
+
+	assert.Equal(t, []string{"+447700900117"}, listNumbers(phones))
+	require.Len(t, problems, 1)
+	assert.True(t, problems[0].IsWarning)
+}
+
 func TestParseRefusesMoreThanTwentyPhones(t *testing.T) {
 	var numbers []string
 	for index := range listing.MaxPhoneCount + 1 {
