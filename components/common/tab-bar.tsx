@@ -72,7 +72,10 @@ function Tab({ name, isSelected, badgeCount, onPress }: TabProps): ReactNode {
               <Badge
                 size={BADGE_SIZE}
                 allowFontScaling={false}
-                style={[styles.badge, { backgroundColor: colors.primary, color: colors.onPrimary }]}
+                style={[
+                  styles.badge,
+                  { backgroundColor: colors.primary, color: colors.onPrimary, textAlign: 'center' },
+                ]}
               >
                 {badgeCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : badgeCount}
               </Badge>

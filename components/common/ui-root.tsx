@@ -31,7 +31,7 @@ function ThemedWindow({ children }: { children: ReactNode }): ReactNode {
     const baseTheme = palette === 'light' ? MD3LightTheme : MD3DarkTheme;
     return {
       ...baseTheme,
-      colors: { ...baseTheme.colors, ...colors, outlineVariant: colors.divider },
+      colors: { ...baseTheme.colors, ...colors },
     };
   }, [palette, colors]);
 

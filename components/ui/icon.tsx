@@ -28,6 +28,7 @@ export function Icon({
   return (
     <Ionicons
       aria-hidden
+      allowFontScaling={false}
       name={name}
       size={size}
       color={colors[color]}

@@ -124,6 +124,8 @@ export function Sheet(props: SheetProps): ReactNode {
       <GestureHandlerRootView style={styles.fill}>
         <ThemeProvider>
           <DirectionView
+            // Holds the initial focus, which would otherwise scroll to a control still off screen.
+            tabIndex={-1}
             direction={i18n.dir()}
             style={[styles.fill, !props.isOpen && styles.inert]}
           >

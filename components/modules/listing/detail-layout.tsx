@@ -9,8 +9,8 @@ import { SIZES, SPACING } from '@/config/theme';
 import { useTheme } from '@/hooks/use-theme';
 import { useToastOffset } from '@/hooks/use-toast-offset';
 
-/** The scroll offset at which the name reaches the app bar. */
-const NAME_HIDDEN_OFFSET = 60;
+/** The scroll offset at which the name has passed under the app bar. */
+const NAME_HIDDEN_OFFSET = 80;
 const FOOTER_HEIGHT = SIZES.button.regular + 2 * SPACING.md;
 
 interface DetailLayoutProps {

@@ -7,6 +7,7 @@ import { Gutter } from '@/components/ui/gutter';
 import { Segments } from '@/components/ui/segments';
 import { SPACING } from '@/config/theme';
 import type { SearchFilters } from '@/hooks/search/use-search-filters';
+import { useTheme } from '@/hooks/use-theme';
 import type { BusinessTypeCount } from '@/types/directory.types';
 
 import { BusinessTypeChips } from './business-type-chips';
@@ -25,9 +26,10 @@ export function SearchFilterBar({
   onShowAllTypes,
 }: SearchFilterBarProps): ReactNode {
   const { t } = useTranslation();
+  const { isLargeText } = useTheme();
   return (
     <View style={styles.bar}>
-      <Gutter gap={SPACING.sm} style={styles.row}>
+      <Gutter gap={SPACING.sm} style={!isLargeText && styles.row}>
         <Segments
           label={t('search.kind')}
           options={KINDS.map((value) => ({ value, label: t(`common.listingKinds.${value}`) }))}
@@ -35,7 +37,11 @@ export function SearchFilterBar({
           onChange={filters.selectKind}
           style={styles.segments}
         />
-        <CommunityFilter filter={filters.community} appearance="pill" style={styles.community} />
+        <CommunityFilter
+          filter={filters.community}
+          appearance="pill"
+          style={!isLargeText && styles.community}
+        />
       </Gutter>
       {filters.kind === 'business' && (
         <BusinessTypeChips
@@ -53,5 +59,5 @@ const styles = StyleSheet.create({
   bar: { paddingVertical: SPACING.xs },
   row: { flexDirection: 'row' },
   segments: { flexGrow: 1 },
-  community: { flexBasis: '37%' },
+  community: { minWidth: '37%', maxWidth: '44%' },
 });
