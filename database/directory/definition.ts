@@ -65,6 +65,10 @@ export const DIRECTORY_DATABASE: DatabaseDefinition = {
       PRIMARY KEY (phonetic_key, word)
     ) WITHOUT ROWID;
 
+    CREATE VIRTUAL TABLE word_trigram USING fts5(
+      word, detail = none, columnsize = 0, tokenize = 'trigram case_sensitive 1'
+    );
+
     CREATE TABLE caller_id_snapshot (size_bytes INTEGER NOT NULL);
     INSERT INTO caller_id_snapshot VALUES (0)`,
   ],

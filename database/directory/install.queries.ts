@@ -15,9 +15,7 @@ export async function deleteListings(
     DELETE FROM listing WHERE ${isInCommunity};
     DELETE FROM listing_number WHERE ${isInCommunity};
     DELETE FROM business_type WHERE community_index = ${communityIndex};
-    DELETE FROM community_word WHERE community_index = ${communityIndex};
-    DELETE FROM word_key
-    WHERE NOT EXISTS (SELECT 1 FROM community_word WHERE community_word.word = word_key.word)`);
+    DELETE FROM community_word WHERE community_index = ${communityIndex}`);
 }
 
 /** Not a temporary table, which SQLite keeps in memory on Android. */

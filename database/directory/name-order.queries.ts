@@ -1,3 +1,4 @@
+import { selectValue } from '@/database/select-value';
 import type { SqliteConnection } from '@/types/sqlite.types';
 
 async function sortByName(
@@ -5,13 +6,14 @@ async function sortByName(
   rowIds: readonly number[],
   limit: number,
 ): Promise<number[]> {
-  const [row] = await connection.selectRows<{ rowIds: string }>(
-    `SELECT json_group_array(row_id ORDER BY sort_key, row_id) AS rowIds FROM (
+  const json = await selectValue<string>(
+    connection,
+    `SELECT json_group_array(row_id ORDER BY sort_key, row_id) AS value FROM (
       SELECT row_id, sort_key FROM json_each(?) CROSS JOIN listing ON row_id = value
       ORDER BY sort_key, row_id LIMIT ?)`,
     [JSON.stringify(rowIds), limit],
   );
-  return JSON.parse(row?.rowIds ?? '[]');
+  return JSON.parse(json);
 }
 
 /**

@@ -1,4 +1,5 @@
 import { BUSY_TIMEOUT_MS } from '@/database/open-database';
+import { selectValue } from '@/database/select-value';
 import type { SqliteConnection } from '@/types/sqlite.types';
 
 /**
@@ -20,10 +21,10 @@ export async function saveSnapshotSize(
   await connection.runStatement('UPDATE caller_id_snapshot SET size_bytes = ?', [sizeBytes]);
 }
 
-export async function selectStorageBytes(connection: SqliteConnection): Promise<number> {
-  const [row] = await connection.selectRows<{ byteCount: number }>(
-    `SELECT page_count * page_size + size_bytes AS byteCount
+export function selectStorageBytes(connection: SqliteConnection): Promise<number> {
+  return selectValue(
+    connection,
+    `SELECT page_count * page_size + size_bytes AS value
     FROM pragma_page_count, pragma_page_size, caller_id_snapshot`,
   );
-  return row?.byteCount ?? 0;
 }

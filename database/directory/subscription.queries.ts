@@ -1,3 +1,4 @@
+import { selectValue } from '@/database/select-value';
 import type { Subscription } from '@/types/directory.types';
 import type { SqliteConnection } from '@/types/sqlite.types';
 
@@ -35,14 +36,16 @@ export async function selectCommunityIndexes(
   return communities.map((community) => community.communityIndex);
 }
 
-export async function saveSubscription(
+/** Resolves the community's index, which stays the same until the subscription is deleted. */
+export function saveSubscription(
   connection: SqliteConnection,
   subscription: Subscription,
-): Promise<void> {
-  await connection.runStatement(
+): Promise<number> {
+  return selectValue(
+    connection,
     `REPLACE INTO subscription VALUES (
       (SELECT community_index FROM subscription WHERE community_id = ?1), ?1, ?2, ?3, ?4, ?5, ?6, ?7
-    )`,
+    ) RETURNING community_index AS value`,
     [
       subscription.communityId,
       subscription.status,

@@ -12,6 +12,7 @@ import {
   saveSubscription,
   selectCommunityIndexes,
 } from '@/database/directory/subscription.queries';
+import { deleteUnusedWords } from '@/database/directory/vocabulary.queries';
 import type { DatabaseTask } from '@/database/transaction';
 import type { Community, SubscriptionChanges } from '@/types/directory.types';
 import type { Files } from '@/types/files.types';
@@ -59,6 +60,7 @@ async function deleteCommunity(connection: SqliteConnection, communityId: string
   if (communityIndex !== undefined) await deleteListings(connection, communityIndex);
   await deleteSubscription(connection, communityId);
   await deleteUnusedCommunities(connection);
+  await deleteUnusedWords(connection);
 }
 
 export function createDirectoryService({
@@ -113,13 +115,13 @@ export function createDirectoryService({
       }),
     updateSubscription: (communityId, changes) =>
       enqueueAfterLoad(() =>
-        database.runWrite((connection) => {
+        database.runWrite(async (connection) => {
           const state = store.getState();
           const subscription = { ...getSubscription(state, communityId), ...changes };
           store.setState({
             subscriptions: { ...state.subscriptions, [communityId]: subscription },
           });
-          return saveSubscription(connection, subscription);
+          await saveSubscription(connection, subscription);
         }),
       ),
     installCommunity: (community, fileUri, options) =>

@@ -5,13 +5,9 @@ import {
   insertStagedListings,
   stageListings,
 } from '@/database/directory/install.queries';
-import { WORD_FIELDS } from '@/database/directory/listing-fields';
 import { createListingIndexer, type ListingIndexer } from '@/database/directory/listing-indexer';
-import {
-  saveSubscription,
-  selectCommunityIndexes,
-} from '@/database/directory/subscription.queries';
-import { insertPhoneticKeys, insertWords } from '@/database/directory/vocabulary.queries';
+import { saveSubscription } from '@/database/directory/subscription.queries';
+import { deleteUnusedWords, insertVocabulary } from '@/database/directory/vocabulary.queries';
 import type { Community, Subscription } from '@/types/directory.types';
 import type { Files } from '@/types/files.types';
 import type { SqliteConnection } from '@/types/sqlite.types';
@@ -32,8 +28,6 @@ interface ImportRequest extends InstallOptions {
   community: Community;
   lastCheckedAt: string | null;
 }
-
-const WORDS_PER_BATCH = 300;
 
 function throwIfCancelled(signal: AbortSignal | undefined): void {
   if (signal?.aborted) throw new DirectoryError('cancelled', 'the install was cancelled');
@@ -60,6 +54,7 @@ async function stageFile(
 async function replaceListings(
   connection: SqliteConnection,
   communityIndex: number,
+  { vocabulary }: ListingIndexer,
 ): Promise<void> {
   await deleteListings(connection, communityIndex);
   try {
@@ -68,20 +63,8 @@ async function replaceListings(
     if (!isUniqueConstraintError(cause)) throw cause;
     throw new DirectoryError('malformedFile', 'two listings have the same id', { cause });
   }
-}
-
-async function insertVocabulary(
-  connection: SqliteConnection,
-  communityIndex: number,
-  { vocabulary }: ListingIndexer,
-): Promise<void> {
-  for (const field of WORD_FIELDS) {
-    const words = [...vocabulary[field]];
-    await insertWords(connection, communityIndex, field, words);
-    for (let start = 0; start < words.length; start += WORDS_PER_BATCH) {
-      await insertPhoneticKeys(connection, words.slice(start, start + WORDS_PER_BATCH));
-    }
-  }
+  await insertVocabulary(connection, communityIndex, vocabulary);
+  await deleteUnusedWords(connection);
 }
 
 /** Replaces a community's listings and resolves its new subscription. Requires a transaction. */
@@ -108,11 +91,8 @@ export async function importDirectory(
     failureReason: null,
   };
   await insertCommunity(connection, community);
-  await saveSubscription(connection, subscription);
-  for (const communityIndex of await selectCommunityIndexes(connection, [community.id])) {
-    await replaceListings(connection, communityIndex);
-    await insertVocabulary(connection, communityIndex, indexer);
-  }
+  const communityIndex = await saveSubscription(connection, subscription);
+  await replaceListings(connection, communityIndex, indexer);
   throwIfCancelled(request.signal);
   return subscription;
 }

@@ -1,4 +1,5 @@
 import type { ListedNumber } from '@/database/directory/number.queries';
+import { groupBy } from '@/utils/group-by';
 
 /**
  * Groups `listedNumbers` by match number, in their order. A group is sorted for caller ID:
@@ -16,12 +17,7 @@ export function rankListedNumbers(
     Number(isResidential(second)) - Number(isResidential(first)) ||
     Number(first.listing.id > second.listing.id) - Number(first.listing.id < second.listing.id);
 
-  const groups = new Map<string, ListedNumber[]>();
-  for (const listedNumber of listedNumbers) {
-    const group = groups.get(listedNumber.matchNumber);
-    if (group) group.push(listedNumber);
-    else groups.set(listedNumber.matchNumber, [listedNumber]);
-  }
+  const groups = groupBy(listedNumbers, ({ matchNumber }) => matchNumber);
   groups.forEach((group) => group.sort(compareRanks));
   return groups;
 }

@@ -1,5 +1,5 @@
 import { MAX_SEARCH_RESULTS } from '@/config/directory-limits';
-import { getListingWords } from '@/database/directory/listing-fields';
+import { getListingWords, WORD_FIELDS } from '@/database/directory/listing-fields';
 import { createSearchFilter } from '@/database/directory/listing-filter';
 import { selectListingsByRowIds } from '@/database/directory/listing.queries';
 import {
@@ -15,6 +15,7 @@ import type {
   SimilarSearchResult,
 } from '@/types/directory.types';
 import type { SqliteConnection } from '@/types/sqlite.types';
+import { groupBy } from '@/utils/group-by';
 import { getQueryWords } from '@/utils/text/search-query';
 
 import { parseRequestText } from './search-listings';
@@ -27,49 +28,55 @@ interface ScoredListing {
   distance: number;
 }
 
+/** Starting with a few substitutes avoids the cost of many, when a few already fill the limit. */
+const PROBE_GROWTH_FACTOR = 8;
+/** Substitutes this close to each other need not be told apart at the limit. */
+const DISTANCE_TOLERANCE = 0.05;
+
 /**
- * Returns row ids up to one past the limit, without letting distant words displace close ones:
- * it bisects for the most substitutes whose matches all fit, and fills up from one more.
- * Every tier also matches the exact results, so this is the limit of both groups.
+ * Returns how many of the closest `substitutes` each tier admits, so that distant words cannot
+ * displace close ones: the most whose matches fit the limit, then enough to fill it.
  */
-async function selectClosestRowIds(
-  connection: SqliteConnection,
-  substituteCount: number,
-  createTier: (closestCount: number) => SearchTier,
+async function findTierSizes(
+  substitutes: readonly Substitute[],
+  exceedsLimit: (substituteCount: number) => Promise<boolean>,
 ): Promise<number[]> {
-  const limit = MAX_SEARCH_RESULTS + 1;
-  const exceedsLimit = (count: number): Promise<boolean> =>
-    hasMoreMatchesThan(connection, createTier(count), MAX_SEARCH_RESULTS);
-  if (!(await exceedsLimit(substituteCount))) {
-    return selectMatchingRowIds(connection, [createTier(substituteCount)], limit);
-  }
+  const getDistance = (index: number): number => substitutes[index]?.distance ?? Infinity;
   let fittingCount = 0;
-  let exceedingCount = substituteCount;
-  while (exceedingCount - fittingCount > 1) {
-    const count = Math.floor((fittingCount + exceedingCount) / 2);
+  let exceedingCount = Infinity;
+  while (getDistance(exceedingCount - 1) - getDistance(fittingCount) > DISTANCE_TOLERANCE) {
+    const count = Math.min(
+      Math.max(fittingCount, 1) * PROBE_GROWTH_FACTOR,
+      Math.floor((fittingCount + exceedingCount) / 2),
+      substitutes.length,
+    );
     if (await exceedsLimit(count)) exceedingCount = count;
+    else if (count === substitutes.length) return [count];
     else fittingCount = count;
   }
-  return selectMatchingRowIds(connection, [fittingCount, exceedingCount].map(createTier), limit);
+  return [fittingCount, exceedingCount].filter((count) => count > 0);
 }
 
 function scoreListing(
   listing: Listing,
   queryWords: readonly string[],
-  substitutes: readonly Substitute[],
+  substitutesByWord: Map<string, Substitute[]>,
 ): ScoredListing {
   const words = getListingWords(listing);
-  const scored: ScoredListing = { listing, matchedWords: [], distance: 0 };
+  const matches = WORD_FIELDS.flatMap((field) =>
+    words[field]
+      .flatMap((word) => substitutesByWord.get(word) ?? [])
+      .filter((substitute) => substitute.field === field),
+  );
+  let distance = 0;
   for (const queryWord of queryWords) {
-    const matches = substitutes.filter(
-      (substitute) =>
-        substitute.queryWord === queryWord && words[substitute.field].includes(substitute.word),
-    );
+    const distances = matches
+      .filter((match) => match.queryWord === queryWord)
+      .map((match) => match.distance);
     const hasQueryWord = [...words.name, ...words.other].some((word) => word.startsWith(queryWord));
-    scored.matchedWords.push(...matches.map((match) => match.matchedText));
-    if (!hasQueryWord) scored.distance += matches[0]?.distance ?? 0;
+    if (!hasQueryWord && distances.length > 0) distance += Math.min(...distances);
   }
-  return scored;
+  return { listing, matchedWords: matches.map((match) => match.matchedText), distance };
 }
 
 export async function findSimilarListings(
@@ -83,15 +90,23 @@ export async function findSimilarListings(
   const communityIndexes = await selectCommunityIndexes(connection, request.communityIds);
   const substitutes = await findSubstitutes(connection, communityIndexes, queryWords);
   if (substitutes.length === 0) return { listings: [], isLimitReached: false, matchedWords: [] };
-  const rowIds = await selectClosestRowIds(connection, substitutes.length, (closestCount) => ({
-    filter: createSearchFilter(query, request, substitutes.slice(0, closestCount)),
+
+  const createTier = (substituteCount: number): SearchTier => ({
+    filter: createSearchFilter(query, request, substitutes.slice(0, substituteCount)),
     communityIndexes,
-  }));
+  });
+  // Every tier also matches the exact results, so the limit is that of both groups together.
+  const tierSizes = await findTierSizes(substitutes, (substituteCount) =>
+    hasMoreMatchesThan(connection, createTier(substituteCount), MAX_SEARCH_RESULTS),
+  );
+  const tiers = tierSizes.map(createTier);
+  const rowIds = await selectMatchingRowIds(connection, tiers, MAX_SEARCH_RESULTS + 1);
 
   const exactIds = new Set(exactResult.listings.map((listing) => listing.id));
+  const substitutesByWord = groupBy(substitutes, (substitute) => substitute.word);
   const scoredListings = (await selectListingsByRowIds(connection, rowIds))
     .filter((listing) => !exactIds.has(listing.id))
-    .map((listing) => scoreListing(listing, queryWords, substitutes))
+    .map((listing) => scoreListing(listing, queryWords, substitutesByWord))
     .sort((first, second) => first.distance - second.distance)
     .slice(0, MAX_SEARCH_RESULTS - exactResult.listings.length);
   return {

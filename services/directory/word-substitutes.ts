@@ -16,7 +16,7 @@ export interface Substitute extends SimilarWord {
 const FIELD_DISTANCES: Record<WordField, number> = { name: 0, joinedName: 0, other: 0.5 };
 /** Each substitute costs one index lookup in each community. */
 const MAX_SUBSTITUTES = 400;
-/** Each costs one scan of the vocabulary. Further words of a query must match exactly. */
+/** Each costs one query of the vocabulary. Further words of a query must match exactly. */
 const MAX_SUBSTITUTED_WORDS = 6;
 
 async function findSimilarWords(

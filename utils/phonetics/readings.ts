@@ -79,8 +79,6 @@ export function getReadings(word: string): Reading[] {
   return transcriptions.map((transcription) => toReading(transcription, isHebrew));
 }
 
-/** A word that has no reading has the empty key. */
-export function getPhoneticKeys(word: string): string[] {
-  const keys = getReadings(word).map((reading) => reading.key);
-  return keys.length > 0 ? [...new Set(keys)] : [''];
+export function getPhoneticKeys(readings: readonly Reading[]): string[] {
+  return [...new Set(readings.map((reading) => reading.key))];
 }

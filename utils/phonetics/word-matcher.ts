@@ -1,7 +1,7 @@
 import { getEquivalentStreetWords } from '@/utils/text/street-words';
 
 import { getPrefixDistance, getWholeDistance } from './reading-distance';
-import { getReadings, type Reading } from './readings';
+import { getPhoneticKeys, getReadings, type Reading } from './readings';
 
 export interface WordSimilarity {
   /** 0 for the same pronunciation; above 1 for a part of a word. */
@@ -60,10 +60,6 @@ function findLeastDistance(
   return leastDistance;
 }
 
-function listKeys(readings: readonly Reading[]): string[] {
-  return [...new Set(readings.map((reading) => reading.key))];
-}
-
 /** Matches other spellings of the normalized `queryWord`, words that contain it, and abbreviations. */
 export function createWordMatcher(queryWord: string): WordMatcher {
   const readings = queryWord.length >= MIN_WHOLE_LENGTH ? getReadings(queryWord) : [];
@@ -94,8 +90,8 @@ export function createWordMatcher(queryWord: string): WordMatcher {
 
   return {
     candidates: {
-      keys: listKeys(readings),
-      keyPrefixes: listKeys(prefixReadings),
+      keys: getPhoneticKeys(readings),
+      keyPrefixes: getPhoneticKeys(prefixReadings),
       infix,
       words: streetWords,
     },
