@@ -10,13 +10,12 @@ function getMaxScale(element: HTMLElement): number {
   const fiber: Fiber | undefined = Object.entries(element).find(([key]) =>
     key.startsWith('__reactFiber'),
   )?.[1];
-  const ancestors = [fiber?.return, fiber?.return?.return, fiber?.return?.return?.return];
-  const limits = ancestors
-    .map((ancestor) => ancestor?.memoizedProps)
-    .map((props) =>
-      props?.allowFontScaling === false ? 1 : (props?.maxFontSizeMultiplier ?? Infinity),
-    );
-  return Math.min(...limits);
+  for (let ancestor = fiber?.return; ancestor; ancestor = ancestor.return) {
+    const { allowFontScaling, maxFontSizeMultiplier } = ancestor.memoizedProps ?? {};
+    if (allowFontScaling === false) return 1;
+    if (maxFontSizeMultiplier) return maxFontSizeMultiplier;
+  }
+  return Infinity;
 }
 
 /** Imitates Android's text size setting, which react-native-web lacks. */
