@@ -3,6 +3,7 @@ import '@expo/metro-runtime';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { registerRootComponent } from 'expo';
 import { createRoot } from 'react-dom/client';
+import { enableScreens } from 'react-native-screens';
 
 import { createBackend } from '@/adapters/backend.adapter';
 import { createServices, type Services } from '@/services/create-services';
@@ -25,6 +26,9 @@ declare global {
 const parameters = new URLSearchParams(location.search);
 const apiUrl = parameters.get('api') ?? process.env.EXPO_PUBLIC_API_URL;
 if (!apiUrl) throw new Error('set EXPO_PUBLIC_API_URL or the "api" query parameter');
+
+// As on Android, where it is the default, this takes hidden tabs out of the focus order.
+enableScreens();
 
 const fontScale = Number(parameters.get('fontScale') ?? 1);
 if (fontScale !== 1) emulateFontScale(fontScale);
