@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
@@ -26,7 +26,11 @@ interface CommunityFilterProps {
 }
 
 /** Shows which communities are searched, and opens the sheet that changes them. */
-export function CommunityFilter({ filter, appearance, style }: CommunityFilterProps): ReactNode {
+export const CommunityFilter = memo(function CommunityFilter({
+  filter,
+  appearance,
+  style,
+}: CommunityFilterProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const getName = useCommunityName();
@@ -63,7 +67,7 @@ export function CommunityFilter({ filter, appearance, style }: CommunityFilterPr
       />
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   shrinkable: { flexShrink: 1 },

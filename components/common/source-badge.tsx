@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Badge } from '@/components/ui/badge';
@@ -11,7 +11,11 @@ const SOURCES = {
 } as const;
 
 /** Says where a name or a number comes from. */
-export function SourceBadge({ source }: { source: keyof typeof SOURCES }): ReactNode {
+export const SourceBadge = memo(function SourceBadge({
+  source,
+}: {
+  source: keyof typeof SOURCES;
+}): ReactNode {
   const { t } = useTranslation();
   const { palette } = useTheme();
   const { icon, tone } = SOURCES[source];
@@ -22,4 +26,4 @@ export function SourceBadge({ source }: { source: keyof typeof SOURCES }): React
       tone={palette === 'call' ? 'solid' : tone}
     />
   );
-}
+});

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -14,7 +14,7 @@ interface TabHeaderProps {
   children?: ReactNode;
 }
 
-export function TabHeader({ title, children }: TabHeaderProps): ReactNode {
+export const TabHeader = memo(function TabHeader({ title, children }: TabHeaderProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { gutter, isCompact } = useTheme();
@@ -56,7 +56,7 @@ export function TabHeader({ title, children }: TabHeaderProps): ReactNode {
       />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center' },

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Image, StyleSheet } from 'react-native';
 
 import { RADII, SIZES, SPACING, type ColorPair } from '@/config/theme';
@@ -32,7 +32,7 @@ function getAvatarColors(name: AvatarProps['name'], theme: Theme): ColorPair {
     : { background: colors.surface, foreground: colors.textSecondary };
 }
 
-export function Avatar({
+export const Avatar = memo(function Avatar({
   name,
   isBusiness = false,
   photoUri,
@@ -72,7 +72,7 @@ export function Avatar({
       )}
     </Circle>
   );
-}
+});
 
 const styles = StyleSheet.create({
   photo: { position: 'absolute', width: '100%', height: '100%', borderRadius: RADII.pill },

@@ -1,5 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, type StyleProp, type TextStyle } from 'react-native';
 
 import { SIZES, type ColorName } from '@/config/theme';
@@ -17,7 +17,7 @@ interface IconProps {
 }
 
 /** Hidden from screen readers. Back and forward arrows mirror in a right-to-left layout. */
-export function Icon({
+export const Icon = memo(function Icon({
   name,
   size = SIZES.icon.regular,
   color = 'primary',
@@ -35,6 +35,6 @@ export function Icon({
       style={[isMirrored && styles.mirrored, style]}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({ mirrored: { transform: [{ scaleX: -1 }] } });

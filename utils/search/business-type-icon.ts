@@ -23,10 +23,12 @@ const ICON_PREFIXES: [IconName, string[]][] = [
   ['heart-outline', ['gemach', 'charit', 'chesed', 'גמ״ח', 'חסד', 'צדקה']],
 ];
 
+const ICON_PATTERNS = ICON_PREFIXES.map(([icon, prefixes]) => ({
+  icon,
+  pattern: new RegExp(`(?:^| )(?:${prefixes.map(getSortKey).join('|')})`),
+}));
+
 export function getBusinessTypeIcon(businessType: string): IconName {
-  const words = ` ${getSortKey(businessType)}`;
-  const entry = ICON_PREFIXES.find(([, prefixes]) =>
-    prefixes.some((prefix) => words.includes(` ${getSortKey(prefix)}`)),
-  );
-  return entry?.[0] ?? 'storefront-outline';
+  const words = getSortKey(businessType);
+  return ICON_PATTERNS.find(({ pattern }) => pattern.test(words))?.icon ?? 'storefront-outline';
 }
