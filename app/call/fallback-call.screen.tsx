@@ -52,7 +52,7 @@ export function FallbackCallScreen({ onRetry }: { onRetry(): void }): ReactNode 
       {call && (
         <PlainButton
           label={t(isRinging ? 'call.actions.decline' : 'call.actions.end')}
-          backgroundColor={colors.danger}
+          backgroundColor={colors.dangerButton}
           onPress={() => runDetached('end call', telecom.endCall(call.id))}
         />
       )}

@@ -101,6 +101,16 @@ describe('tones', () => {
     expect(screen.getByLabelText('Keys pressed: 21#')).toBeVisible();
   });
 
+  test('hiding the keypad also hides them', async () => {
+    await connectCall();
+    await pressButton('Keypad');
+    await pressButton('2');
+
+    await pressButton('Hide');
+
+    expect(screen.queryByLabelText(/^Keys pressed/)).toBeNull();
+  });
+
   test('a held hardware key is sent once and echoed once', async () => {
     const telecom = await connectCall();
 
@@ -206,6 +216,7 @@ describe('a conference', () => {
     await pressButton('Merge');
 
     expect(screen.getByRole('heading', { name: 'Conference call' })).toBeVisible();
+    expect(screen.getByText('Dovid Rosenfeld · Golden Crust Bakery')).toBeVisible();
   });
 
   test.each([

@@ -18,16 +18,22 @@ import { canSendTones } from '@/utils/calls/call-state';
 const FADE_IN = { from: { opacity: 0 } };
 
 export function InCallScreen({ call }: { call: Call }): ReactNode {
-  const { sentDigits, sendTone } = useTones(call);
+  const { sentDigits, sendTone, clearSentDigits } = useTones(call);
   const [keypadCallId, setKeypadCallId] = useState<string | null>(null);
   const isKeypadVisible = keypadCallId === call.id && canSendTones(call);
   const animationDuration = DURATIONS_MS[useReducedMotion() ? 'reducedMotion' : 'answerCrossFade'];
+
+  function hideKeypad(): void {
+    setKeypadCallId(null);
+    // The digits can be a PIN.
+    clearSentDigits();
+  }
 
   const controls = (
     <>
       {sentDigits !== '' && <SentTones digits={sentDigits} />}
       {isKeypadVisible ? (
-        <ToneKeypad call={call} onKeyPress={sendTone} onHide={() => setKeypadCallId(null)} />
+        <ToneKeypad call={call} onKeyPress={sendTone} onHide={hideKeypad} />
       ) : (
         <InCallControls call={call} onShowKeypad={() => setKeypadCallId(call.id)} />
       )}

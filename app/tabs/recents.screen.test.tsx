@@ -99,6 +99,15 @@ describe('a row', () => {
     expect(await screen.findByText('Dovid Rosenfeld (2)')).toBeVisible();
   });
 
+  test('lists every call of a group on request', async () => {
+    await openRecents(Array(5).fill(MIXED_CALLS[0]));
+    await pressButton('Options for Dovid Rosenfeld');
+
+    await pressButton('Show 2 more calls');
+
+    expect(screen.getAllByText(/^Today, /)).toHaveLength(5);
+  });
+
   test('opens the details of a known caller, with the calls', async () => {
     await openRecents();
 

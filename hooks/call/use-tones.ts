@@ -10,6 +10,7 @@ interface Tones {
   /** The digits sent to this call, from the screen and from hardware keys. */
   sentDigits: string;
   sendTone(digit: KeypadDigit): void;
+  clearSentDigits(): void;
 }
 
 export function useTones(call: Call): Tones {
@@ -44,5 +45,9 @@ export function useTones(call: Call): Tones {
     return () => subscription.remove();
   }, [appendDigit, isEnabled, telecom]);
 
-  return { sentDigits: digitsByCallId[callId] ?? '', sendTone };
+  return {
+    sentDigits: digitsByCallId[callId] ?? '',
+    sendTone,
+    clearSentDigits: () => setDigitsByCallId({}),
+  };
 }

@@ -16,7 +16,7 @@ interface Recents {
 export function useRecentsList(filter: CallLogFilter): Recents {
   const services = useServices();
   const list = useMemo(() => createRecentsList(services, filter), [services, filter]);
-  const { calls, status } = useStore(list.store);
+  const { calls, hasMore, status } = useStore(list.store);
   const deletedEntryIds = useStore(services.callLog.store, (state) => state.deletedEntryIds);
 
   useEffect(() => list.start(), [list]);
@@ -25,5 +25,17 @@ export function useRecentsList(filter: CallLogFilter): Recents {
     () => buildRecentsItems(calls.filter(({ id }) => !deletedEntryIds.has(id))),
     [calls, deletedEntryIds],
   );
-  return { items, status, loadNextPage: list.loadNextPage, reloadPages: list.reloadPages };
+
+  // Deleting a large group can remove every loaded call while older ones remain.
+  const needsNextPage = status === 'ready' && hasMore && items.length === 0;
+  useEffect(() => {
+    if (needsNextPage) void list.loadNextPage();
+  }, [list, needsNextPage]);
+
+  return {
+    items,
+    status: needsNextPage ? 'loading' : status,
+    loadNextPage: list.loadNextPage,
+    reloadPages: list.reloadPages,
+  };
 }

@@ -2,12 +2,12 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 
-import { AppText } from '@/components/ui/app-text';
+import { AppText, getFontFamily } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
 import { DirectionView } from '@/components/ui/direction-view';
 import { Icon } from '@/components/ui/icon';
 import { SectionHeader } from '@/components/ui/section-header';
-import { FONTS, RADII, SIZES, SPACING, TYPOGRAPHY } from '@/config/theme';
+import { RADII, SIZES, SPACING, TYPOGRAPHY } from '@/config/theme';
 import { useNumberBlocking } from '@/hooks/use-number-blocking';
 import { useTheme } from '@/hooks/use-theme';
 import { toPartyNumber } from '@/utils/phone/match-number';
@@ -34,6 +34,8 @@ export function BlockNumberForm(): ReactNode {
     else if (await toggleBlocked()) changeText('');
   }
 
+  const placeholder = t('recents.blocking.form.placeholder');
+  const fontFamily = getFontFamily(text || placeholder, 600);
   const border = isFocused
     ? { borderColor: colors.primary, borderWidth: SIZES.focusRing }
     : { borderColor: colors.outline, borderWidth: 1 };
@@ -49,7 +51,7 @@ export function BlockNumberForm(): ReactNode {
             enterKeyHint="done"
             autoComplete="off"
             maxLength={MAX_INPUT_LENGTH}
-            placeholder={t('recents.blocking.form.placeholder')}
+            placeholder={placeholder}
             placeholderTextColor={colors.textSecondary}
             cursorColor={colors.primary}
             value={text}
@@ -57,7 +59,7 @@ export function BlockNumberForm(): ReactNode {
             onSubmitEditing={submitNumber}
             onFocus={() => setIsFocused(true)}
             onBlur={() => setIsFocused(false)}
-            style={[styles.input, border, { color: colors.text }]}
+            style={[styles.input, border, { color: colors.text, fontFamily }]}
           />
         </DirectionView>
         <Button label={t('recents.blocking.block')} onPress={submitNumber} />
@@ -88,7 +90,6 @@ const styles = StyleSheet.create({
     minHeight: SIZES.button.regular,
     paddingHorizontal: SPACING.xl,
     borderRadius: RADII.pill,
-    fontFamily: FONTS.latin[600],
     fontSize: TYPOGRAPHY.body.fontSize,
   },
 });

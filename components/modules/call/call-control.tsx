@@ -46,6 +46,7 @@ export function HandsetControl({ type, label, onPress }: HandsetControlProps): R
       haptic="medium"
       label={label}
       onPress={onPress}
+      style={styles.handsetColumn}
     />
   );
 }
@@ -62,6 +63,7 @@ export function CallControlRow({ isSpread = false, children }: CallControlRowPro
 
 const styles = StyleSheet.create({
   column: { width: SIZES.callControlColumn, flexShrink: 1, justifyContent: 'flex-start' },
+  handsetColumn: { minWidth: SIZES.callControlColumn, justifyContent: 'flex-start' },
   row: {
     flexDirection: 'row',
     alignSelf: 'center',

@@ -8,16 +8,23 @@ import { SIZES, SPACING } from '@/config/theme';
 import { useCallServices } from '@/hooks/call/use-call-services';
 import { useTheme } from '@/hooks/use-theme';
 import type { Call } from '@/types/telecom.types';
-import { formatPartyNumber } from '@/utils/calls/party-text';
+import { formatPartyNumber, getPartyTitle } from '@/utils/calls/party-text';
 import { joinDetails } from '@/utils/join-details';
 
 import { CallAvatar } from './call-avatar';
 import { CallTitle } from './call-title';
 import { ForeignCountry } from './foreign-country';
 
-function SourceLine({ call: { caller, number } }: { call: Call }): ReactNode {
+function SourceLine({ call: { caller, number, participants } }: { call: Call }): ReactNode {
   const { t } = useTranslation();
   const { deviceRegions } = useCallServices();
+  if (participants.length > 0) {
+    return (
+      <AppText variant="secondary" color="textSecondary" isCentered numberOfLines={2}>
+        {joinDetails(...participants.map((party) => getPartyTitle(party, deviceRegions, t)))}
+      </AppText>
+    );
+  }
   if (!caller) return <ForeignCountry number={number} />;
 
   const phoneLabel = caller.phoneLabel !== 'other' && t(`common.phoneLabels.${caller.phoneLabel}`);
@@ -47,7 +54,7 @@ export function CallHeader({ call, isCondensed = false, children }: CallHeaderPr
   const isTight = useTheme().isCompact || isCondensed;
   return (
     <>
-      <CallAvatar call={call} maxSize={isCondensed ? SIZES.avatar.sheet : SIZES.avatar.inCall} />
+      <CallAvatar call={call} maxSize={isTight ? SIZES.avatar.sheet : SIZES.avatar.inCall} />
       <View style={[styles.text, isTight ? styles.tightText : styles.spacedText]}>
         <CallTitle call={call} isSingleLine={isCondensed} />
         {!isCondensed && <SourceLine call={call} />}

@@ -1,9 +1,16 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import {
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type LayoutChangeEvent,
+} from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { SPACING } from '@/config/theme';
 import { useTheme } from '@/hooks/use-theme';
+import { useToastState } from '@/hooks/use-toast';
 
 const MIN_TWO_COLUMN_WIDTH = 600;
 
@@ -17,6 +24,12 @@ export function CallLayout({ controls, children }: CallLayoutProps): ReactNode {
   const { gutter, isCompact } = useTheme();
   const { width, height } = useWindowDimensions();
   const hasTwoColumns = width > height && width >= MIN_TWO_COLUMN_WIDTH;
+  const setToastOffset = useToastState((state) => state.setBottomOffset);
+
+  /** A toast must never cover Answer or End. */
+  function raiseToasts({ nativeEvent }: LayoutChangeEvent): void {
+    setToastOffset(Math.min(nativeEvent.layout.height, height / 2));
+  }
 
   return (
     <SafeAreaView style={[styles.fill, hasTwoColumns && styles.columns]}>
@@ -27,6 +40,7 @@ export function CallLayout({ controls, children }: CallLayoutProps): ReactNode {
         {children}
       </ScrollView>
       <View
+        onLayout={raiseToasts}
         style={[
           isCompact ? styles.compactControls : styles.controls,
           { paddingHorizontal: gutter },

@@ -21,11 +21,18 @@ import { DirectionIcon } from './direction-icon';
 
 interface CallGroupRowProps {
   group: CallGroup;
+  /** Ignores presses, so that releasing a swipe over a button does not press it. */
+  isSwiped: boolean;
   onShowOptions(): void;
   onDelete(): void;
 }
 
-export function CallGroupRow({ group, onShowOptions, onDelete }: CallGroupRowProps): ReactNode {
+export function CallGroupRow({
+  group,
+  isSwiped,
+  onShowOptions,
+  onDelete,
+}: CallGroupRowProps): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
   const placeCall = usePlaceCall();
@@ -40,13 +47,19 @@ export function CallGroupRow({ group, onShowOptions, onDelete }: CallGroupRowPro
   const duration = !isMissed && call.durationSec > 0 && formatDuration(call.durationSec, language);
   const spokenCount = count > 1 && t('recents.callCount', { count });
 
+  function createPressHandler(action: () => void): () => void {
+    return () => {
+      if (!isSwiped) action();
+    };
+  }
+
   return (
     <Gutter gap={SPACING.sm} style={styles.line}>
       {/* A D-pad can neither swipe nor long-press, so the avatar also opens the options. */}
       <PressableBase
         aria-label={t('recents.actions.showOptions', { name: title })}
         feedback="dim"
-        onPress={onShowOptions}
+        onPress={createPressHandler(onShowOptions)}
         style={styles.avatar}
       >
         <CallerAvatar caller={call.caller} hasSourceMarker />
@@ -60,9 +73,15 @@ export function CallGroupRow({ group, onShowOptions, onDelete }: CallGroupRowPro
         onAccessibilityAction={({ nativeEvent }) =>
           nativeEvent.actionName === 'delete' && onDelete()
         }
-        onPress={() => (call.caller ? openCaller(call.caller) : onShowOptions())}
+        onPress={createPressHandler(() =>
+          call.caller ? openCaller(call.caller) : onShowOptions(),
+        )}
         onLongPress={onShowOptions}
-        action={number && <CallButton name={title} onPress={() => placeCall(number)} />}
+        action={
+          number && (
+            <CallButton name={title} onPress={createPressHandler(() => placeCall(number))} />
+          )
+        }
         hasDivider={!group.isLastOfDay}
         style={styles.fill}
       >

@@ -6,7 +6,9 @@ import { Gutter } from '@/components/ui/gutter';
 import { SectionHeader } from '@/components/ui/section-header';
 import { useCallsWithNumbers } from '@/hooks/recents/use-calls-with-numbers';
 
-import { CallHistoryCard, MAX_LISTED_CALL_COUNT } from './call-history-card';
+import { CallHistoryCard } from './call-history-card';
+
+const MAX_LISTED_CALL_COUNT = 20;
 
 /** The newest calls with a contact or a listing. Renders nothing if there are none. */
 export function RecentCallsSection({ numbers }: { numbers: readonly string[] }): ReactNode {

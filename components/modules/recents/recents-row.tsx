@@ -35,6 +35,7 @@ export const RecentsRow = memo(function RecentsRow({
     >
       <CallGroupRow
         group={group}
+        isSwiped={isRevealed}
         onShowOptions={() => onShowOptions(group)}
         onDelete={deleteGroup}
       />
