@@ -2,6 +2,7 @@ package sheet
 
 import (
 	"cmp"
+	"regexp"
 	"slices"
 	"strings"
 	"unicode"
@@ -19,6 +20,9 @@ var sourceFieldsByField = map[listing.Field][]listing.Field{
 // Countries that write the house number after the street.
 var streetFirstCountries = []string{"IL", "BE", "CH", "AR", "MX", "DE", "AT", "NL", "BR", "IT", "ES"}
 
+// A workbook stores a date as a day count, and Excel writes it to CSV as 12-Mar.
+var convertedDatePattern = regexp.MustCompile(`^(?:[34]\d{4}|\d{1,2}-\pL{3}|\pL{3}-\d{2})$`)
+
 // readValues assembles the fields of one listing. Numbers of one field keep their column order.
 func (h *header) readValues(row record, countryCode string) (listing.Values, []listing.Problem) {
 	values := make(listing.Values, len(h.fields))
@@ -27,12 +31,25 @@ func (h *header) readValues(row record, countryCode string) (listing.Values, []l
 			values[field] = joinParts("\n", values[field], strings.TrimSpace(cell))
 		}
 	}
+	warnings := findConvertedDates(values)
 	values[listing.FieldStreet] = assembleStreet(values, countryCode)
 	if doubt := h.chooseName(values); doubt != "" {
 		message := doubt + " It is listed as " + listing.Quote(values[listing.FieldName]) + "."
-		return values, []listing.Problem{{Field: listing.FieldName, Message: message, IsWarning: true}}
+		warnings = append(warnings, listing.Problem{Field: listing.FieldName, Message: message, IsWarning: true})
 	}
-	return values, nil
+	return values, warnings
+}
+
+// findConvertedDates warns about text such as the house number 12/3 that Excel took for a date.
+func findConvertedDates(values listing.Values) []listing.Problem {
+	var warnings []listing.Problem
+	for _, field := range []listing.Field{listing.FieldStreet, fieldHouseNumber, fieldApartment, listing.FieldDetails} {
+		if text := values[field]; convertedDatePattern.MatchString(text) {
+			warnings = append(warnings, listing.Problem{Field: field, IsWarning: true, Message: listing.Quote(text) +
+				" may have been turned into a date. If so, format the column as Text and type it again."})
+		}
+	}
+	return warnings
 }
 
 // chooseName sets the name in values. It returns why the editor should check it, or "".

@@ -157,6 +157,13 @@ func TestParseWarnsWhenTheLastNameReplacesAnEmptyName(t *testing.T) {
 	assert.Equal(t, "Row 2, column A (name): The name of this row is empty. It is listed as “Rosen”.", parsed.Warnings[0].String())
 }
 
+func TestParseWarnsAboutAHouseNumberThatBecameADate(t *testing.T) {
+	parsed := sheet.Parse([]byte("name,phone,street,house no\nA,8455550101,Oak,46093\nB,8455550102,Oak,12-Mar"), "US")
+
+	require.Len(t, parsed.Warnings, 2)
+	assert.Contains(t, parsed.Warnings[0].String(), "Row 2, column D (house no): “46093” may have been turned into a date")
+}
+
 func TestParseStopsCollectingErrorsAtTheLimit(t *testing.T) {
 	parsed := sheet.Parse([]byte("name,phone\n"+strings.Repeat("A,\n", 10*sheet.MaxProblemCount)), "US")
 
