@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useHasNumber } from '@/hooks/dial-pad/use-dial-pad-state';
@@ -18,10 +18,14 @@ import { TypingPanel } from './typing-panel';
 function Panel({ defaultScope }: { defaultScope: 'selected' | 'all' }): ReactNode {
   const { colors, isCompact } = useTheme();
   const hasNumber = useHasNumber();
+  const [height, setHeight] = useState(Infinity);
   const filter = useCommunityFilter(defaultScope);
   return (
-    <View style={[styles.panel, (hasNumber || isCompact) && { borderColor: colors.divider }]}>
-      {hasNumber ? <TypingPanel filter={filter} /> : <IdlePanel />}
+    <View
+      onLayout={(event) => setHeight(event.nativeEvent.layout.height)}
+      style={[styles.panel, (hasNumber || isCompact) && { borderColor: colors.divider }]}
+    >
+      {hasNumber ? <TypingPanel filter={filter} height={height} /> : <IdlePanel />}
     </View>
   );
 }

@@ -1,19 +1,16 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { memo, useCallback, useEffect, useRef, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { DownloadNeeded } from '@/components/modules/communities/download-needed';
 import { Gutter } from '@/components/ui/gutter';
-import { SPACING } from '@/config/theme';
+import { SIZES, SPACING } from '@/config/theme';
 import { useDialPadResult } from '@/hooks/dial-pad/use-dial-pad-result';
 import type { CommunityFilterState } from '@/hooks/use-community-filter';
-import { useServices } from '@/hooks/use-services';
 import { useTheme } from '@/hooks/use-theme';
-import type { DialPadMatch, DialPadResult } from '@/types/dial-pad.types';
+import type { DialPadResult } from '@/types/dial-pad.types';
 
 import { DirectoryFailureBanner } from './directory-failure-banner';
-import { MatchRow } from './match-row';
+import { MatchRows } from './match-rows';
 import { MatchSummary } from './match-summary';
 import { PartyOptions } from './number-options';
 
@@ -41,40 +38,29 @@ const DirectoryNote = memo(function DirectoryNote({
 interface ResultListProps {
   result: DialPadResult;
   filter: CommunityFilterState;
+  height: number;
 }
 
 /** Memoized, so that a key press renders the rows once: when its result arrives. */
-const ResultList = memo(function ResultList({ result, filter }: ResultListProps): ReactNode {
-  const { digits, matches, directoryStatus } = result;
-  const { t } = useTranslation();
-  const { dialPad } = useServices();
+const ResultList = memo(function ResultList({
+  result,
+  filter,
+  height,
+}: ResultListProps): ReactNode {
   const { isCompact } = useTheme();
-  const listRef = useRef<FlashListRef<DialPadMatch>>(null);
-  const fillNumber = useCallback(
-    (match: DialPadMatch) => dialPad.replaceNumber(match.number),
-    [dialPad],
-  );
   const summary = <MatchSummary result={result} filter={filter} />;
-
-  useEffect(() => {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [digits]);
 
   return (
     <>
       {!isCompact && summary}
-      <FlashList
-        ref={listRef}
-        role="list"
-        aria-label={t('dialPad.matchList')}
-        data={matches}
-        renderItem={({ item }) => <MatchRow match={item} digits={digits} onPress={fillNumber} />}
-        maintainVisibleContentPosition={{ disabled: true }}
-        ListFooterComponent={
+      <MatchRows
+        result={result}
+        height={isCompact ? height : height - SIZES.touchTarget}
+        footer={
           <>
             {isCompact && summary}
-            {matches.length === 0 && <PartyOptions />}
-            <DirectoryNote filter={filter} hasFailed={directoryStatus === 'failed'} />
+            {result.matches.length === 0 && <PartyOptions />}
+            <DirectoryNote filter={filter} hasFailed={result.directoryStatus === 'failed'} />
           </>
         }
       />
@@ -82,14 +68,13 @@ const ResultList = memo(function ResultList({ result, filter }: ResultListProps)
   );
 });
 
-interface MatchListProps {
+interface MatchListProps extends Omit<ResultListProps, 'result'> {
   searchNumber: string;
-  filter: CommunityFilterState;
 }
 
-export function MatchList({ searchNumber, filter }: MatchListProps): ReactNode {
-  const result = useDialPadResult(searchNumber, filter.communityIds);
-  return result && <ResultList result={result} filter={filter} />;
+export function MatchList({ searchNumber, ...props }: MatchListProps): ReactNode {
+  const result = useDialPadResult(searchNumber, props.filter.communityIds);
+  return result && <ResultList result={result} {...props} />;
 }
 
 const styles = StyleSheet.create({ note: { paddingVertical: SPACING.xs } });

@@ -1,30 +1,31 @@
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { CallerAvatar } from '@/components/common/caller-avatar';
 import { SourceBadge } from '@/components/common/source-badge';
 import { Row } from '@/components/ui/row';
 import { SPACING } from '@/config/theme';
-import { useMatchLines } from '@/hooks/dial-pad/use-match-lines';
 import { useTheme } from '@/hooks/use-theme';
 import type { DialPadMatch } from '@/types/dial-pad.types';
+import { getMatchLines, type MatchFormat } from '@/utils/dial-pad/match-lines';
 
 interface MatchRowProps {
   match: DialPadMatch;
   /** The typed digits to highlight. */
   digits: string;
+  format: MatchFormat;
   onPress(match: DialPadMatch): void;
 }
 
 export const MatchRow = memo(function MatchRow({
   match,
   digits,
+  format,
   onPress,
 }: MatchRowProps): ReactNode {
-  const { t } = useTranslation();
+  const { t } = format;
   const { isLargeText } = useTheme();
-  const [title, subtitle] = useMatchLines(match, digits);
+  const [title, subtitle] = getMatchLines(match, digits, format);
   const numberOfLines = isLargeText ? undefined : 1;
   const badge = <SourceBadge source={match.source} />;
 

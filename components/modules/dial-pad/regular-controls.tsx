@@ -7,21 +7,22 @@ import { DirectionView } from '@/components/ui/direction-view';
 import { Gutter } from '@/components/ui/gutter';
 import { SIZES, SPACING } from '@/config/theme';
 import { useDialPadKeys } from '@/hooks/dial-pad/use-dial-pad-keys';
-import { useDialPadState, useHasNumber } from '@/hooks/dial-pad/use-dial-pad-state';
+import { useHasNumber } from '@/hooks/dial-pad/use-dial-pad-state';
 import { useAddToContacts } from '@/hooks/use-add-to-contacts';
+import { useServices } from '@/hooks/use-services';
 
 import { CallKey } from './call-key';
 import { BackspaceKey, IconKey } from './icon-key';
 
 function AddToContactsKey(): ReactNode {
   const { t } = useTranslation();
-  const dialString = useDialPadState('dialString');
+  const { dialPad } = useServices();
   const addToContacts = useAddToContacts();
   return (
     <IconKey
       icon="person-add-outline"
       label={t('dialPad.addToContacts')}
-      onPress={() => addToContacts(dialString)}
+      onPress={() => addToContacts(dialPad.store.getState().dialString)}
       targetStyle={styles.cell}
     />
   );

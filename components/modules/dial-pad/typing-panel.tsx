@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import Animated, { cubicBezier, useReducedMotion } from 'react-native-reanimated';
 
 import { Gutter } from '@/components/ui/gutter';
-import { DURATIONS_MS, EASING, SPACING } from '@/config/theme';
+import { DURATIONS_MS, EASING, SIZES, SPACING } from '@/config/theme';
 import { useDialPadState } from '@/hooks/dial-pad/use-dial-pad-state';
 import type { CommunityFilterState } from '@/hooks/use-community-filter';
 import { useDeviceRegions } from '@/hooks/use-device-regions';
@@ -23,8 +23,13 @@ const FADE_ANIMATION = {
   animationDuration: DURATIONS_MS.reducedMotion,
 };
 
+interface TypingPanelProps {
+  filter: CommunityFilterState;
+  height: number;
+}
+
 /** The typed number and its matches. A service code has no matches. */
-export function TypingPanel({ filter }: { filter: CommunityFilterState }): ReactNode {
+export function TypingPanel({ filter, height }: TypingPanelProps): ReactNode {
   const { isCompact } = useTheme();
   const animation = useReducedMotion() ? FADE_ANIMATION : RISE_ANIMATION;
   const [homeRegion = null] = useDeviceRegions();
@@ -37,7 +42,13 @@ export function TypingPanel({ filter }: { filter: CommunityFilterState }): React
           <NumberField />
         </Gutter>
       )}
-      {!!searchNumber && <MatchList searchNumber={searchNumber} filter={filter} />}
+      {!!searchNumber && (
+        <MatchList
+          searchNumber={searchNumber}
+          filter={filter}
+          height={isCompact ? height : height - SIZES.touchTarget}
+        />
+      )}
     </Animated.View>
   );
 }

@@ -12,8 +12,8 @@ import { Row } from '@/components/ui/row';
 import { SearchField } from '@/components/ui/search-field';
 import { MAX_QUERY_LENGTH } from '@/config/directory-limits';
 import { SPACING } from '@/config/theme';
+import { useMatchFormat } from '@/hooks/dial-pad/use-match-format';
 import { useNumberSearch } from '@/hooks/speed-dial/use-number-search';
-import { useFormatNumber } from '@/hooks/use-format-number';
 import type { DialPadMatch } from '@/types/dial-pad.types';
 import { extractDigits, toDialString } from '@/utils/phone/dial-string';
 import { isolateNumber } from '@/utils/phone/format-number';
@@ -23,7 +23,7 @@ export type PickedNumber = Pick<DialPadMatch, 'number' | 'caller'>;
 /** Picks a phone of a contact or a listing, or a typed number. */
 export function NumberPicker({ onPick }: { onPick(picked: PickedNumber): void }): ReactNode {
   const { t } = useTranslation();
-  const formatNumber = useFormatNumber();
+  const format = useMatchFormat();
   const [text, setText] = useState('');
   const { data } = useNumberSearch(text);
   const typedNumber = /\p{L}/u.test(text) ? null : toDialString(text);
@@ -45,7 +45,7 @@ export function NumberPicker({ onPick }: { onPick(picked: PickedNumber): void })
       {!!typedNumber && (
         <Row
           aria-label={t('dialPad.speedDial.useNumber')}
-          title={isolateNumber(formatNumber(typedNumber))}
+          title={isolateNumber(format.formatNumber(typedNumber))}
           subtitle={t('dialPad.speedDial.useNumber')}
           leading={<IconCircle icon="keypad" />}
           onPress={() => onPick({ number: typedNumber, caller: null })}
@@ -61,7 +61,9 @@ export function NumberPicker({ onPick }: { onPick(picked: PickedNumber): void })
         <FlashList
           data={data?.matches}
           keyExtractor={(match) => match.key}
-          renderItem={({ item }) => <MatchRow match={item} digits={digits} onPress={onPick} />}
+          renderItem={({ item }) => (
+            <MatchRow match={item} digits={digits} format={format} onPress={onPick} />
+          )}
           keyboardDismissMode="on-drag"
           keyboardShouldPersistTaps="handled"
           maintainVisibleContentPosition={{ disabled: true }}

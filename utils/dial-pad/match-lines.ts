@@ -1,9 +1,5 @@
-import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
+import type { TFunction } from 'i18next';
 
-import { useFormatNumber } from '@/hooks/use-format-number';
-import { useLanguage } from '@/hooks/use-language';
-import { useToday } from '@/hooks/use-today';
 import type { ResolvedCaller } from '@/types/caller-id.types';
 import type { DialPadMatch } from '@/types/dial-pad.types';
 import type { Language } from '@/types/preferences.types';
@@ -14,6 +10,13 @@ import { joinDetails } from '@/utils/join-details';
 import { findDigitHighlights } from '@/utils/phone/digit-highlights';
 import { isolateNumber } from '@/utils/phone/format-number';
 import { findKeypadHighlights } from '@/utils/text/highlight';
+
+export interface MatchFormat {
+  t: TFunction;
+  language: Language;
+  today: number;
+  formatNumber(number: string): string;
+}
 
 interface MatchLine {
   text: string;
@@ -36,16 +39,13 @@ function needsPhoneLabel(caller: ResolvedCaller): boolean {
 }
 
 /** The title and the subtitle of a match's row, with `digits` highlighted. */
-export function useMatchLines(match: DialPadMatch, digits: string): [MatchLine, MatchLine] {
+export function getMatchLines(
+  match: DialPadMatch,
+  digits: string,
+  { t, language, today, formatNumber }: MatchFormat,
+): [MatchLine, MatchLine] {
   const { caller, matchedBy, lastCalledAtMs } = match;
-  const { t } = useTranslation();
-  const language = useLanguage();
-  const today = useToday();
-  const formatNumber = useFormatNumber();
-  const number = useMemo(
-    () => isolateNumber(formatNumber(match.number)),
-    [formatNumber, match.number],
-  );
+  const number = isolateNumber(formatNumber(match.number));
   const highlights = matchedBy === 'number' ? findDigitHighlights(number, digits) : [];
 
   if (!caller) {

@@ -1,0 +1,292 @@
+import { act, screen } from '@testing-library/react-native';
+import { TextInput } from 'react-native';
+
+import { buildContact } from '@/dev/stand-ins/fake-address-book';
+import {
+  getRequestValues,
+  longPressControl,
+  pressControl,
+  renderDialPad,
+  typeKeys,
+} from '@/dev/testing/dial-pad';
+
+const MIRIAM = buildContact('Miriam Adler', '(845) 555-0147');
+
+describe('the number field', () => {
+  test('formats the number as it is typed', async () => {
+    await renderDialPad();
+
+    await typeKeys('84555501');
+
+    expect(screen.getByText('(845) 555-01')).toBeOnTheScreen();
+  });
+
+  test('has no text input that could open the soft keyboard', async () => {
+    await renderDialPad();
+
+    await typeKeys('5');
+
+    expect(screen.UNSAFE_queryByType(TextInput)).toBeNull();
+  });
+
+  test('deletes the last digit on backspace', async () => {
+    await renderDialPad();
+    await typeKeys('501');
+
+    await pressControl('Delete last digit');
+
+    expect(screen.getByRole('button', { name: 'Number: 50' })).toBeOnTheScreen();
+  });
+
+  test('clears on a long press of backspace', async () => {
+    await renderDialPad();
+    await typeKeys('501');
+
+    await longPressControl('Delete last digit');
+
+    expect(screen.getByRole('button', { name: 'Enter a number' })).toBeOnTheScreen();
+  });
+
+  test('takes the number out of pasted text', async () => {
+    const { phone } = await renderDialPad();
+    await phone.clipboard.setText('Office: +44 (0)20 7946 0151 ext. 3');
+
+    await longPressControl('Enter a number');
+    await pressControl('Paste');
+
+    expect(screen.getByLabelText('Number: +44 20 7946 0151,3')).toBeOnTheScreen();
+  });
+
+  test('says so when the pasted text has no number', async () => {
+    const { phone } = await renderDialPad();
+    await phone.clipboard.setText('Good Shabbos');
+
+    await pressControl('Enter a number');
+    await pressControl('Paste');
+
+    expect(await screen.findByText('The copied text has no phone number')).toBeOnTheScreen();
+  });
+
+  test('is filled from a tel: link without dialling', async () => {
+    const { phone } = await renderDialPad();
+
+    await act(async () =>
+      phone.telecom.launch({ screen: 'dialPad', dialString: 'tel:%2B18455550173;ext=21' }),
+    );
+
+    expect(await screen.findByLabelText('Number: +1 845 555 0173,21')).toBeOnTheScreen();
+    expect(getRequestValues(phone, 'call')).toEqual([]);
+  });
+});
+
+describe('the keys', () => {
+  test('play their tones', async () => {
+    const { phone } = await renderDialPad();
+
+    await typeKeys('5#');
+
+    expect(getRequestValues(phone, 'keyTone')).toEqual(['5', '#']);
+  });
+
+  test('play a light haptic effect, and a medium one on a long press', async () => {
+    const { phone } = await renderDialPad();
+
+    await typeKeys('5');
+    await longPressControl('0');
+
+    expect(phone.haptics.playedEffects).toEqual(['light', 'medium']);
+  });
+
+  test('do not render again while the user types', async () => {
+    await renderDialPad();
+    const initialProps = screen.getByLabelText('7').props;
+
+    await typeKeys('5014');
+    await screen.findByLabelText(/^Dovid Rosenfeld/);
+
+    expect(screen.getByLabelText('7').props).toBe(initialProps);
+  });
+
+  test('call voicemail on a long press of 1', async () => {
+    const { phone } = await renderDialPad();
+
+    await longPressControl('1');
+
+    expect(getRequestValues(phone, 'voicemail')).toHaveLength(1);
+  });
+
+  test('open the new-contact form with the typed number', async () => {
+    const { phone } = await renderDialPad();
+    await typeKeys('5550142');
+
+    await pressControl('Add to contacts');
+
+    expect(phone.addressBook.store.getState().newContactFormNumbers).toEqual(['5550142']);
+  });
+});
+
+describe('Call', () => {
+  test('dials a service code exactly as typed', async () => {
+    const { phone } = await renderDialPad();
+    await typeKeys('*100#');
+
+    await pressControl('Call');
+
+    expect(getRequestValues(phone, 'call')).toEqual(['*100#']);
+  });
+
+  test.each([
+    ['Add a pause', '411,2'],
+    ['Add a wait', '411;2'],
+  ])('dials what "%s" adds', async (optionLabel, expectedDialString) => {
+    const { phone } = await renderDialPad();
+    await typeKeys('411');
+    await pressControl('Number: 411');
+    await pressControl(optionLabel);
+    await typeKeys('2');
+
+    await pressControl('Call');
+
+    expect(getRequestValues(phone, 'call')).toEqual([expectedDialString]);
+  });
+
+  test('recalls the last number dialled into an empty field', async () => {
+    const calls = [
+      { number: '+19175550149', type: 'incoming', minutesAgo: 1 },
+      { number: '8455550156', type: 'outgoing', minutesAgo: 2 },
+    ];
+    const { phone } = await renderDialPad({ calls });
+
+    await pressControl('Call');
+
+    expect(await screen.findByLabelText('Number: (845) 555-0156')).toBeOnTheScreen();
+    expect(getRequestValues(phone, 'call')).toEqual([]);
+  });
+
+  test('says so when there is no number to recall', async () => {
+    await renderDialPad();
+
+    await pressControl('Call');
+
+    expect(await screen.findByText('No number to redial yet')).toBeOnTheScreen();
+  });
+
+  test('keeps the number and shows a toast when it fails', async () => {
+    jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
+    const { phone } = await renderDialPad();
+    phone.telecom.store.setState({ failingMethods: ['placeCall'] });
+    await typeKeys('411');
+
+    await pressControl('Call');
+
+    expect(await screen.findByText(/The call couldn’t be placed/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Number: 411')).toBeOnTheScreen();
+  });
+});
+
+describe('the matches', () => {
+  test('show the source of each row', async () => {
+    const calls = [{ number: '+19175550149', type: 'incoming', minutesAgo: 1 }];
+    await renderDialPad({ contacts: [MIRIAM], calls });
+
+    await typeKeys('5014');
+
+    expect(await screen.findByText('3 matches')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: /^Miriam Adler.*Contact$/ })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: /^Dovid Rosenfeld.*Directory$/ })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: /\(917\) 555-0149.*Recent$/ })).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['digits', '50142', '5-0142'],
+    ['letters', '3684', 'Dovi'],
+    ['letters of the Hebrew name', '7264', 'רוזנ'],
+  ])('highlight the %s that matched', async (_, keys, expectedText) => {
+    await renderDialPad();
+
+    await typeKeys(keys);
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  });
+
+  test('fill the field when tapped, without dialling', async () => {
+    const { phone } = await renderDialPad();
+    await typeKeys('0142');
+
+    await pressControl(/^Dovid Rosenfeld/);
+
+    expect(screen.getByLabelText('Number: +1 845 555 0142')).toBeOnTheScreen();
+    expect(getRequestValues(phone, 'call')).toEqual([]);
+  });
+
+  test('offer a message to a number that matches no one', async () => {
+    const { phone } = await renderDialPad();
+    await typeKeys('5550199');
+    await screen.findByText('No matches');
+
+    await pressControl('Send a message');
+
+    expect(phone.externalApps.store.getState().requests).toEqual([
+      { type: 'message', dialString: '5550199' },
+    ]);
+  });
+
+  test('discard a response that arrives after a newer one', async () => {
+    const { services } = await renderDialPad();
+    const staleRows = await services.listings.findDialPadMatches({ digits: '0' });
+    let resolveFirstQuery;
+    jest
+      .spyOn(services.listings, 'findDialPadMatches')
+      .mockReturnValueOnce(new Promise((resolve) => (resolveFirstQuery = resolve)));
+    await typeKeys('0142');
+    await screen.findByText('1 match');
+
+    await act(async () => resolveFirstQuery(staleRows));
+
+    expect(screen.getByText('1 match')).toBeOnTheScreen();
+  });
+
+  test('show contacts while the directory does not answer', async () => {
+    const { services } = await renderDialPad({ contacts: [MIRIAM] });
+    jest.spyOn(services.listings, 'findDialPadMatches').mockReturnValue(new Promise(() => {}));
+
+    await typeKeys('0147');
+
+    expect(await screen.findByLabelText(/^Miriam Adler/)).toBeOnTheScreen();
+  });
+
+  test('follow a contact that is added meanwhile', async () => {
+    const { phone } = await renderDialPad();
+    await typeKeys('0147');
+
+    phone.addressBook.store.setState({ contacts: [MIRIAM] });
+
+    expect(await screen.findByLabelText(/^Miriam Adler/)).toBeOnTheScreen();
+  });
+});
+
+describe('the empty pad', () => {
+  test('opens Search', async () => {
+    await renderDialPad();
+
+    await pressControl('Search by name');
+
+    expect(await screen.findByRole('searchbox')).toBeOnTheScreen();
+  });
+
+  test('shows the favourites', async () => {
+    const { services } = await renderDialPad();
+
+    await act(() => services.favourites.setFavourite('dovid-rosenfeld', true));
+
+    expect(await screen.findByRole('button', { name: 'Dovid Rosenfeld' })).toBeOnTheScreen();
+  });
+
+  test('shows the directory-only banner without the dialer role', async () => {
+    const preferences = { isOnboardingComplete: true, communities: ['monsey'] };
+
+    await renderDialPad({ isFreshInstall: true, preferences });
+
+    expect(await screen.findByRole('button', { name: 'Set as phone app' })).toBeOnTheScreen();
+  });
+});
