@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { getRequestValues, pressControl, typeKeys } from '@/dev/testing/dial-pad';
+import { pressControl, typeKeys } from '@/dev/testing/dial-pad';
 import { renderApp } from '@/dev/testing/render-app';
 
 async function openDialer(dialString) {
@@ -15,7 +15,7 @@ test('hands an emergency number to the system dialer before onboarding ends', as
   await typeKeys('911');
   await pressControl('Call');
 
-  expect(getRequestValues(phone, 'externalDialer')).toEqual(['911']);
+  expect(phone.telecom.listRequests('externalDialer')).toEqual(['911']);
 });
 
 test('is filled from a tel: link before onboarding ends', async () => {

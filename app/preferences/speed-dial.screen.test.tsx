@@ -1,12 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { buildContact } from '@/dev/stand-ins/fake-address-book';
-import {
-  getRequestValues,
-  longPressControl,
-  pressControl,
-  renderDialPad,
-} from '@/dev/testing/dial-pad';
+import { longPressControl, pressControl, renderDialPad } from '@/dev/testing/dial-pad';
 
 const preferences = { speedDial: [{ digit: '2', dialString: '+18455550142' }] };
 
@@ -30,7 +25,7 @@ test('calls the number of a held key', async () => {
 
   await longPressControl('2');
 
-  expect(getRequestValues(phone, 'call')).toEqual(['+18455550142']);
+  expect(phone.telecom.listRequests('call')).toEqual(['+18455550142']);
 });
 
 test('assigns a contact to a held key that has no number', async () => {

@@ -1,7 +1,7 @@
 import { render, screen } from '@testing-library/react-native';
 
 import { MainRoot } from '@/app/main-root';
-import { getRequestValues, pressControl, typeKeys } from '@/dev/testing/dial-pad';
+import { pressControl, typeKeys } from '@/dev/testing/dial-pad';
 import { UNAVAILABLE_SQLITE } from '@/dev/testing/number-sources';
 import { createTestApp } from '@/dev/testing/test-app';
 
@@ -20,7 +20,7 @@ test('dials while the contacts, the network and the database have not answered',
   await typeKeys('911');
   await pressControl('Call');
 
-  expect(getRequestValues(phone, 'call')).toEqual(['911']);
+  expect(phone.telecom.listRequests('call')).toEqual(['911']);
 });
 
 describe('when the database fails to open', () => {
@@ -37,7 +37,7 @@ describe('when the database fails to open', () => {
     await typeKeys('911');
     await pressControl('Call');
 
-    expect(getRequestValues(phone, 'call')).toEqual(['911']);
+    expect(phone.telecom.listRequests('call')).toEqual(['911']);
   });
 
   test('says that the directory cannot be searched', async () => {

@@ -2,13 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { TextInput } from 'react-native';
 
 import { buildContact } from '@/dev/stand-ins/fake-address-book';
-import {
-  getRequestValues,
-  longPressControl,
-  pressControl,
-  renderDialPad,
-  typeKeys,
-} from '@/dev/testing/dial-pad';
+import { longPressControl, pressControl, renderDialPad, typeKeys } from '@/dev/testing/dial-pad';
 
 const MIRIAM = buildContact('Miriam Adler', '(845) 555-0147');
 
@@ -75,7 +69,7 @@ describe('the number field', () => {
     );
 
     expect(await screen.findByLabelText('Number: +1 845 555 0173,21')).toBeOnTheScreen();
-    expect(getRequestValues(phone, 'call')).toEqual([]);
+    expect(phone.telecom.listRequests('call')).toEqual([]);
   });
 });
 
@@ -85,7 +79,7 @@ describe('the keys', () => {
 
     await typeKeys('5#');
 
-    expect(getRequestValues(phone, 'keyTone')).toEqual(['5', '#']);
+    expect(phone.telecom.listRequests('keyTone')).toEqual(['5', '#']);
   });
 
   test('play a light haptic effect, and a medium one on a long press', async () => {
@@ -112,7 +106,7 @@ describe('the keys', () => {
 
     await longPressControl('1');
 
-    expect(getRequestValues(phone, 'voicemail')).toHaveLength(1);
+    expect(phone.telecom.listRequests('voicemail')).toHaveLength(1);
   });
 
   test('open the new-contact form with the typed number', async () => {
@@ -132,7 +126,7 @@ describe('Call', () => {
 
     await pressControl('Call');
 
-    expect(getRequestValues(phone, 'call')).toEqual(['*100#']);
+    expect(phone.telecom.listRequests('call')).toEqual(['*100#']);
   });
 
   test.each([
@@ -147,7 +141,7 @@ describe('Call', () => {
 
     await pressControl('Call');
 
-    expect(getRequestValues(phone, 'call')).toEqual([expectedDialString]);
+    expect(phone.telecom.listRequests('call')).toEqual([expectedDialString]);
   });
 
   test('recalls the last number dialled into an empty field', async () => {
@@ -160,7 +154,7 @@ describe('Call', () => {
     await pressControl('Call');
 
     expect(await screen.findByLabelText('Number: (845) 555-0156')).toBeOnTheScreen();
-    expect(getRequestValues(phone, 'call')).toEqual([]);
+    expect(phone.telecom.listRequests('call')).toEqual([]);
   });
 
   test('says so when there is no number to recall', async () => {
@@ -216,7 +210,7 @@ describe('the matches', () => {
     await pressControl(/^Dovid Rosenfeld/);
 
     expect(screen.getByLabelText('Number: +1 845 555 0142')).toBeOnTheScreen();
-    expect(getRequestValues(phone, 'call')).toEqual([]);
+    expect(phone.telecom.listRequests('call')).toEqual([]);
   });
 
   test('offer a message to a number that matches no one', async () => {

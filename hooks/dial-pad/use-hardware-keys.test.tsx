@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { getRequestValues, pressControl, renderDialPad } from '@/dev/testing/dial-pad';
+import { pressControl, renderDialPad } from '@/dev/testing/dial-pad';
 
 async function pressKeys(phone, keys) {
   for (const key of keys) await act(async () => phone.telecom.pressHardwareKey(key));
@@ -16,7 +16,7 @@ test('the Call key calls the typed digits', async () => {
 
   await pressKeys(phone, [...'4112', 'backspace', 'call']);
 
-  expect(getRequestValues(phone, 'call')).toEqual(['411']);
+  expect(phone.telecom.listRequests('call')).toEqual(['411']);
 });
 
 test('a digit starts a new number from another screen', async () => {
@@ -54,7 +54,7 @@ test('the Call key does not dial digits that another screen hides', async () => 
 
   await pressKeys(phone, ['call']);
 
-  expect(getRequestValues(phone, 'call')).toEqual([]);
+  expect(phone.telecom.listRequests('call')).toEqual([]);
 });
 
 test('digits dial before onboarding ends', async () => {
@@ -62,7 +62,7 @@ test('digits dial before onboarding ends', async () => {
 
   await pressKeys(phone, [...'911', 'call']);
 
-  expect(getRequestValues(phone, 'externalDialer')).toEqual(['911']);
+  expect(phone.telecom.listRequests('externalDialer')).toEqual(['911']);
 });
 
 test('letters open Search', async () => {
@@ -87,7 +87,7 @@ test('a held digit calls its speed dial number', async () => {
 
   await longPressKey(phone, '7');
 
-  expect(getRequestValues(phone, 'call')).toEqual(['+18455550142']);
+  expect(phone.telecom.listRequests('call')).toEqual(['+18455550142']);
 });
 
 test('digits pressed on the call screen do not reach the dial pad', async () => {

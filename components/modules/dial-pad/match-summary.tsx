@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -10,8 +10,6 @@ import { MAX_CONTROL_FONT_SCALE, SIZES, SPACING } from '@/config/theme';
 import type { CommunityFilterState } from '@/hooks/use-community-filter';
 import { usePreference } from '@/hooks/use-preference';
 import type { DialPadResult } from '@/types/dial-pad.types';
-
-const MemoizedCommunityFilter = memo(CommunityFilter);
 
 interface MatchSummaryProps {
   result: DialPadResult;
@@ -40,7 +38,7 @@ export function MatchSummary({ result, filter }: MatchSummaryProps): ReactNode {
       >
         {describeCount(result.matches.length)}
       </AppText>
-      {isOnboardingComplete && <MemoizedCommunityFilter filter={filter} appearance="text" />}
+      {isOnboardingComplete && <CommunityFilter filter={filter} appearance="text" />}
     </Gutter>
   );
 }
