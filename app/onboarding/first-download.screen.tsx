@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { CommunityRow } from '@/components/modules/communities/community-row';
 import { OnboardingStep } from '@/components/modules/onboarding/onboarding-step';
-import { ProgressRing } from '@/components/modules/onboarding/progress-ring';
+import { OverallProgress } from '@/components/modules/onboarding/overall-progress';
 import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
 import { Gutter } from '@/components/ui/gutter';
@@ -38,7 +38,7 @@ export function FirstDownloadScreen(): ReactNode {
         />
       }
     >
-      <ProgressRing {...getTotalProgress(entries)} />
+      <OverallProgress {...getTotalProgress(entries)} />
       {entries.map((entry, index) => (
         <CommunityRow
           key={entry.community.id}

@@ -31,6 +31,16 @@ test.each(Object.keys(STEP_BUTTONS))('the %s step leads to Emergency', async (st
   expect(await screen.findByRole('heading', { name: 'Emergency' })).toBeOnTheScreen();
 });
 
+test('the download step leads to Emergency', async () => {
+  await openStep('picker');
+  await downloadMonsey();
+  await screen.findByText('Your directory is ready');
+
+  await pressControl('Emergency');
+
+  expect(await screen.findByRole('heading', { name: 'Emergency' })).toBeOnTheScreen();
+});
+
 test('the language can be changed before anything is asked', async () => {
   const { phone } = await openStep('welcome');
 

@@ -7,8 +7,9 @@ import { WelcomeIllustration } from '@/components/modules/onboarding/welcome-ill
 import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
 import { Gutter } from '@/components/ui/gutter';
+import { Logo } from '@/components/ui/logo';
 import { ScrollScreen } from '@/components/ui/scroll-screen';
-import { MAX_CONTROL_FONT_SCALE, SPACING } from '@/config/theme';
+import { SIZES, SPACING } from '@/config/theme';
 import { useLanguageSwitch } from '@/hooks/onboarding/use-language-switch';
 import { useTheme } from '@/hooks/use-theme';
 import type { OnboardingScreenProps } from '@/types/onboarding.types';
@@ -18,7 +19,9 @@ export function WelcomeScreen({ navigation }: OnboardingScreenProps): ReactNode 
   const { isCompact, isLargeText, gutter } = useTheme();
   const { otherLanguage, switchLanguage } = useLanguageSwitch();
   // Separate texts, because each script has its own font.
-  const wordmarkParts = [t('common.appName'), '·', t('common.appName', { lng: otherLanguage })];
+  const wordmarkParts = isLargeText
+    ? [t('common.appName')]
+    : [t('common.appName'), '·', t('common.appName', { lng: otherLanguage })];
 
   return (
     <ScrollScreen
@@ -26,12 +29,7 @@ export function WelcomeScreen({ navigation }: OnboardingScreenProps): ReactNode 
         <>
           <View accessible style={styles.wordmark}>
             {wordmarkParts.map((part) => (
-              <AppText
-                key={part}
-                variant="rowTitle"
-                color="primary"
-                maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
-              >
+              <AppText key={part} variant="rowTitle" color="primary">
                 {part}
               </AppText>
             ))}
@@ -55,7 +53,13 @@ export function WelcomeScreen({ navigation }: OnboardingScreenProps): ReactNode 
       }
     >
       <Gutter gap={gutter} style={styles.content}>
-        <WelcomeIllustration />
+        {isLargeText ? (
+          <View style={styles.logo}>
+            <Logo size={SIZES.avatar.detail} />
+          </View>
+        ) : (
+          <WelcomeIllustration />
+        )}
         <View style={styles.text}>
           <AppText
             role="heading"
@@ -76,5 +80,6 @@ export function WelcomeScreen({ navigation }: OnboardingScreenProps): ReactNode 
 const styles = StyleSheet.create({
   wordmark: { flexDirection: 'row', gap: SPACING.sm, paddingHorizontal: SPACING.xs },
   content: { flexGrow: 1, justifyContent: 'center' },
+  logo: { alignItems: 'center' },
   text: { gap: SPACING.sm, paddingHorizontal: SPACING.sm },
 });

@@ -1,9 +1,7 @@
+import { SEED_COMMUNITIES } from '@/dev/seed/communities';
 import { expect, test } from '@/e2e/support/screenshot-test';
 import { answerWithBlockPage, stallDownload } from '@/e2e/support/network-faults';
-
-function pressButton(page, name) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
+import { pressButton } from '@/e2e/support/press-button';
 
 async function openPicker(page, t) {
   await pressButton(page, t('onboarding.welcome.start'));
@@ -11,8 +9,11 @@ async function openPicker(page, t) {
   await pressButton(page, t('onboarding.continue'));
 }
 
-async function chooseCommunities(page, names) {
-  for (const name of names) await page.getByRole('checkbox', { name }).click();
+async function chooseCommunities(page, communityIds) {
+  for (const communityId of communityIds) {
+    const { name, hebrewName } = SEED_COMMUNITIES.find(({ id }) => id === communityId);
+    await page.getByRole('checkbox', { name: new RegExp(`${name}|${hebrewName}`) }).click();
+  }
   await page.getByRole('switch').first().scrollIntoViewIfNeeded();
 }
 
@@ -81,12 +82,7 @@ test('picker and first download', async ({ page, openApp, t, captureScreen }) =>
   await openPicker(page, t);
   await page.getByRole('checkbox').first().waitFor();
   await captureScreen('onboarding-picker-none-selected');
-  await chooseCommunities(page, [
-    /Monsey|מונסי/,
-    /Antwerp|אנטוורפן/,
-    /Lakewood|לייקווד/,
-    /Baltimore|בולטימור/,
-  ]);
+  await chooseCommunities(page, ['monsey', 'antwerp', 'lakewood', 'baltimore']);
   await captureScreen('onboarding-picker');
 
   await page.route('**/antwerp/directory', (route) => route.fulfill({ status: 500, json: {} }));
@@ -102,7 +98,7 @@ test('first download on mobile data', async ({ page, openApp, t, captureScreen }
     preparePhone: (phone) => phone.network.setConnection('cellular'),
   });
   await openPicker(page, t);
-  await chooseCommunities(page, [/Monsey|מונסי/]);
+  await chooseCommunities(page, ['monsey']);
   await page.getByRole('switch', { name: t('onboarding.picker.wifiOnly') }).click();
   await captureScreen('onboarding-picker-mobile-data');
   await startDownloads(page);

@@ -1,9 +1,6 @@
 import { answerWithBlockPage, stallDownload } from '@/e2e/support/network-faults';
+import { pressButton } from '@/e2e/support/press-button';
 import { expect, test } from '@/e2e/support/screenshot-test';
-
-function pressButton(page, name) {
-  return page.getByRole('button', { name }).click();
-}
 
 test('preferences', async ({ page, openApp, t, captureScreen }) => {
   await openApp({
@@ -15,17 +12,17 @@ test('preferences', async ({ page, openApp, t, captureScreen }) => {
   const pendingRoute = new Promise((resolve) =>
     page.route('**/communities', resolve, { times: 1 }),
   );
-  await pressButton(page, t('preferences.update.title'));
+  await pressButton(page, new RegExp(t('preferences.update.title')));
   await captureScreen('preferences-update-checking');
   await answerWithBlockPage(await pendingRoute);
   await captureScreen('preferences-update-blocked');
 
   await page.evaluate(() => phone.network.setConnection('cellular'));
-  await pressButton(page, t('preferences.update.title'));
+  await pressButton(page, new RegExp(t('preferences.update.title')));
   await captureScreen('preferences-update-skipped');
 
   await page.evaluate(() => phone.network.setConnection('wifi'));
-  await pressButton(page, t('preferences.update.title'));
+  await pressButton(page, new RegExp(t('preferences.update.title')));
   await expect(page.getByText(t('preferences.update.current'))).toBeVisible();
   await page.getByText(t('preferences.privacy')).scrollIntoViewIfNeeded();
   await captureScreen('preferences-update-current');
@@ -54,7 +51,7 @@ test('phone role warnings', async ({ page, openApp, t, captureScreen }) => {
 test('communities', async ({ page, openApp, server, t, captureScreen }) => {
   await openApp({ preferences: { communities: ['monsey', 'antwerp'] } });
   await pressButton(page, t('common.header.preferences'));
-  await pressButton(page, t('communities.title'));
+  await pressButton(page, new RegExp(t('communities.title')));
   await captureScreen('communities');
 
   await page.route('**/antwerp/directory', answerWithBlockPage);
@@ -92,7 +89,7 @@ test('search all communities', async ({ page, openApp, t, captureScreen }) => {
   await openApp({ preferences: { searchAllCommunities: true } });
   await page.evaluate(() => services.updates.runScheduledUpdate());
   await pressButton(page, t('common.header.preferences'));
-  await pressButton(page, t('communities.title'));
+  await pressButton(page, new RegExp(t('communities.title')));
   await captureScreen('communities-search-all');
 
   await page.getByRole('switch').click();

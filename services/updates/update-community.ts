@@ -29,8 +29,11 @@ async function downloadVerifiedFile(context: UpdateContext, job: DownloadJob): P
     sha256 = await downloadFile(context, latest, job);
   }
   if (sha256 === latest.sha256) return latest;
+
+  // On Android, a connection that drops before the first read ends the body without an error.
+  const sizeBytes = (await context.files.getFileSize(getDownloadUri(context))) ?? 0;
   throw new UpdateError(
-    'checksumMismatch',
+    sizeBytes < latest.sizeBytes ? 'connectionDropped' : 'checksumMismatch',
     `expected SHA-256 ${latest.sha256}, received ${sha256}`,
   );
 }

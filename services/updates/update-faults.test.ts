@@ -138,6 +138,14 @@ test.each([
   expect(await readView(app)).toEqual(getExpectedView(label));
 });
 
+test('reports a response that ends early as a dropped connection', async () => {
+  app.backend.downloadDirectory = (_communityId, { onChunk }) => onChunk(new Uint8Array(10));
+
+  await app.services.updates.downloadCommunities(['monsey']);
+
+  expect(getStatus(app)).toEqual({ phase: 'failed', failure: 'connectionDropped' });
+});
+
 test('stops a response that exceeds the announced size', async () => {
   let chunkCount = 0;
   app.backend.downloadDirectory = async (_communityId, { onChunk }) => {

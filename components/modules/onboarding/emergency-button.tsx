@@ -9,15 +9,16 @@ import { useTheme } from '@/hooks/use-theme';
 
 export function EmergencyButton(): ReactNode {
   const { t } = useTranslation();
-  const { isCompact } = useTheme();
+  const { isCompact, isLargeText } = useTheme();
+  const isLabelVisible = !isCompact && !isLargeText;
   const navigation = useNavigation();
   return (
     <RoundButton
       size="header"
       icon="medical"
       label={t('common.header.emergency')}
-      isLabelVisible={!isCompact}
-      style={!isCompact && styles.labelled}
+      isLabelVisible={isLabelVisible}
+      style={isLabelVisible && styles.labelled}
       onPress={() => navigation.navigate('Emergency')}
     />
   );

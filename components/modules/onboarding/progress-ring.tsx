@@ -10,21 +10,20 @@ import { useTheme } from '@/hooks/use-theme';
 import type { TotalProgress } from '@/utils/community/community-entries';
 import { formatSizeProgress } from '@/utils/format-size';
 
-const DIAMETER = { regular: 162, compact: 132 };
+const DIAMETER = 162;
 const STROKE_WIDTH = 12;
+const RADIUS = (DIAMETER - STROKE_WIDTH) / 2;
+const CIRCUMFERENCE = 2 * Math.PI * RADIUS;
 
 export function ProgressRing({ fraction, receivedBytes, totalBytes }: TotalProgress): ReactNode {
   const { t } = useTranslation();
-  const { colors, isCompact } = useTheme();
-  const size = isCompact ? DIAMETER.compact : DIAMETER.regular;
-  const radius = (size - STROKE_WIDTH) / 2;
-  const circumference = 2 * Math.PI * radius;
+  const { colors } = useTheme();
   const percent = Math.floor(fraction * 100);
   const isComplete = percent === 100;
   const circleProps = {
-    cx: size / 2,
-    cy: size / 2,
-    r: radius,
+    cx: DIAMETER / 2,
+    cy: DIAMETER / 2,
+    r: RADIUS,
     strokeWidth: STROKE_WIDTH,
     fill: 'none',
   };
@@ -37,30 +36,30 @@ export function ProgressRing({ fraction, receivedBytes, totalBytes }: TotalProgr
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={percent}
-      style={[styles.ring, { width: size, height: size }]}
+      style={[styles.ring, { width: DIAMETER, height: DIAMETER }]}
     >
       <View style={styles.arc}>
-        <Svg width={size} height={size}>
+        <Svg width={DIAMETER} height={DIAMETER}>
           <Circle {...circleProps} stroke={colors.primaryContainer} />
           {percent > 0 && (
             <Circle
               {...circleProps}
               stroke={isComplete ? colors.success : colors.primary}
               strokeLinecap="round"
-              strokeDasharray={[fraction * circumference, circumference]}
+              strokeDasharray={[fraction * CIRCUMFERENCE, CIRCUMFERENCE]}
             />
           )}
         </Svg>
       </View>
       {isComplete ? (
-        <Icon name="checkmark" size={size / 2.5} color="success" />
+        <Icon name="checkmark" size={DIAMETER / 2.5} color="success" />
       ) : (
         <>
           <AppText variant="display" allowFontScaling={false}>
             {t('onboarding.download.percent', { percent })}
           </AppText>
           <AppText
-            variant={isCompact ? 'caption' : 'secondary'}
+            variant="secondary"
             color="textSecondary"
             isCentered
             maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}

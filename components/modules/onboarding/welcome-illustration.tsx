@@ -14,6 +14,7 @@ import { Skyline } from './skyline';
 
 const RING_SIZES = [330, 236, 152];
 const LOGO_SIZE = 88;
+const CARD_WIDTH = 288;
 const CARD_HEIGHT = 68;
 
 function CallerCard(): ReactNode {
@@ -26,10 +27,15 @@ function CallerCard(): ReactNode {
     >
       <Avatar name={name} hasDirectoryMarker />
       <View style={styles.cardText}>
-        <AppText variant="rowTitle" allowFontScaling={false}>
+        <AppText variant="rowTitle" allowFontScaling={false} numberOfLines={1}>
           {name}
         </AppText>
-        <AppText variant="secondary" color="textSecondary" allowFontScaling={false}>
+        <AppText
+          variant="secondary"
+          color="textSecondary"
+          allowFontScaling={false}
+          numberOfLines={1}
+        >
           {t('onboarding.welcome.picture.callerAddress')}
         </AppText>
       </View>
@@ -106,8 +112,10 @@ const styles = StyleSheet.create({
     gap: SPACING.md,
     height: CARD_HEIGHT,
     marginTop: -CARD_HEIGHT / 2,
-    marginHorizontal: SPACING.lg,
-    paddingHorizontal: SPACING.lg,
+    alignSelf: 'center',
+    width: CARD_WIDTH,
+    maxWidth: '94%',
+    paddingHorizontal: SPACING.md,
     borderWidth: 1,
     borderRadius: RADII.card,
   },
