@@ -2,11 +2,15 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/ui/app-text';
+import { MAX_CONTROL_FONT_SCALE } from '@/config/theme';
 import type { Call, CallDisconnect, DisconnectCause } from '@/types/telecom.types';
 import { isFailureCause } from '@/utils/calls/call-state';
 
 import { CallTimer } from './call-timer';
 import { IconLine } from './icon-line';
+
+/** The size of the timer, whose position a status takes. */
+const STATUS_TEXT = { variant: 'heading', maxFontSizeMultiplier: MAX_CONTROL_FONT_SCALE } as const;
 
 const UNANSWERED_STATUSES: Partial<Record<DisconnectCause, 'missed' | 'declined'>> = {
   missed: 'missed',
@@ -15,7 +19,7 @@ const UNANSWERED_STATUSES: Partial<Record<DisconnectCause, 'missed' | 'declined'
 
 function StatusText({ children }: { children: string }): ReactNode {
   return (
-    <AppText aria-live="polite" variant="heading" weight={600} color="textSecondary" isCentered>
+    <AppText aria-live="polite" {...STATUS_TEXT} weight={600} color="textSecondary" isCentered>
       {children}
     </AppText>
   );
@@ -27,7 +31,7 @@ export function LiveCallStatus({ call }: { call: Call }): ReactNode {
   if (call.connectedAtMs === null) return <StatusText>{t('call.status.dialing')}</StatusText>;
   if (call.state !== 'holding') return <CallTimer connectedAtMs={call.connectedAtMs} />;
   return (
-    <IconLine icon="pause-circle" variant="heading" color="warning">
+    <IconLine icon="pause-circle" {...STATUS_TEXT} color="warning">
       {t('call.status.onHold')}
     </IconLine>
   );
@@ -40,7 +44,7 @@ export function EndedCallStatus({ disconnect }: { disconnect: CallDisconnect }):
   if (isFailureCause(cause)) {
     return (
       <>
-        <IconLine icon="alert-circle" variant="heading" color="warning">
+        <IconLine icon="alert-circle" {...STATUS_TEXT} color="warning">
           {t(`call.failure.${cause}.title`)}
         </IconLine>
         <AppText role="alert" color="textSecondary" isCentered>

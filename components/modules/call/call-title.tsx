@@ -8,6 +8,8 @@ import type { Call } from '@/types/telecom.types';
 
 /** A longer title does not fit on two lines of the display style. */
 const MAX_DISPLAY_LENGTH = 30;
+/** Keeps an international number on one line. */
+const MAX_FONT_SCALE = 1.7;
 
 interface CallTitleProps {
   call: Call;
@@ -15,16 +17,16 @@ interface CallTitleProps {
 }
 
 export function CallTitle({ call, isSingleLine = false }: CallTitleProps): ReactNode {
-  const { isCompact } = useTheme();
+  const { isCompact, isLargeText } = useTheme();
   const title = usePartyTitle(call);
-  const isSmall = isSingleLine || isCompact || title.length > MAX_DISPLAY_LENGTH;
+  const isSmall = isSingleLine || isCompact || isLargeText || title.length > MAX_DISPLAY_LENGTH;
   return (
     <AppText
       role="heading"
       variant={isSmall ? 'heading' : 'display'}
       isCentered
       numberOfLines={isSingleLine ? 1 : 3}
-      maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+      maxFontSizeMultiplier={isSingleLine || isCompact ? MAX_CONTROL_FONT_SCALE : MAX_FONT_SCALE}
     >
       {title}
     </AppText>

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { SourceBadge } from '@/components/common/source-badge';
 import { AppText } from '@/components/ui/app-text';
-import { MAX_CONTROL_FONT_SCALE, SPACING } from '@/config/theme';
+import { SPACING } from '@/config/theme';
 import { useCallServices } from '@/hooks/call/use-call-services';
 import { useTheme } from '@/hooks/use-theme';
 import type { Call, CallerIdentity } from '@/types/telecom.types';
@@ -22,26 +22,22 @@ interface KnownCallerProps {
 
 function KnownCaller({ caller, number }: KnownCallerProps): ReactNode {
   const { t } = useTranslation();
-  const { isCompact } = useTheme();
+  const { isCompact, isLargeText } = useTheme();
   const { deviceRegions } = useCallServices();
+  const phoneDetails = [
+    caller.phoneLabel !== 'other' && t(`common.phoneLabels.${caller.phoneLabel}`),
+    number && formatPartyNumber(number, deviceRegions),
+  ];
   return (
     <>
       <AppText weight={600} color="textSecondary" isCentered>
-        {joinDetails(
-          caller.phoneLabel !== 'other' && t(`common.phoneLabels.${caller.phoneLabel}`),
-          number && formatPartyNumber(number, deviceRegions),
-        )}
+        {isLargeText ? phoneDetails.filter(Boolean).join('\n') : joinDetails(...phoneDetails)}
       </AppText>
       <View style={!isCompact && styles.badge}>
         <SourceBadge source={caller.source} />
       </View>
       {!!caller.addressLine && (
-        <AppText
-          variant={isCompact ? 'body' : 'heading'}
-          weight={600}
-          isCentered
-          maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
-        >
+        <AppText variant={isCompact || isLargeText ? 'body' : 'heading'} weight={600} isCentered>
           {caller.addressLine}
         </AppText>
       )}

@@ -11,14 +11,12 @@ export function IconLine({
   icon,
   variant = 'body',
   color = 'textSecondary',
-  children,
+  ...textProps
 }: AppTextProps & { icon: IconName }): ReactNode {
   return (
     <View style={styles.line}>
       <Icon name={icon} size={TYPOGRAPHY[variant].fontSize + 2} color={color} />
-      <AppText variant={variant} weight={600} color={color} style={styles.text}>
-        {children}
-      </AppText>
+      <AppText variant={variant} weight={600} color={color} style={styles.text} {...textProps} />
     </View>
   );
 }

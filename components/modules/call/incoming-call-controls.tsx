@@ -61,6 +61,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     justifyContent: 'center',
     columnGap: SPACING.sm,
+    rowGap: SPACING.xs,
   },
   spaced: { marginBottom: SPACING.lg },
 });

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { Card } from '@/components/ui/card';
 import { Row } from '@/components/ui/row';
-import { SPACING } from '@/config/theme';
+import { MAX_CONTROL_FONT_SCALE, SPACING } from '@/config/theme';
 import { usePartyTitle } from '@/hooks/call/use-party-title';
 import { useTelecomState } from '@/hooks/call/use-telecom-state';
 import type { Call } from '@/types/telecom.types';
@@ -24,7 +24,7 @@ function OtherCallCard({ call }: { call: Call }): ReactNode {
     <Card hasRows style={styles.card}>
       <Row
         title={title}
-        titleProps={{ numberOfLines: 1 }}
+        titleProps={{ numberOfLines: 1, maxFontSizeMultiplier: MAX_CONTROL_FONT_SCALE }}
         leading={<PartyAvatar party={call} />}
         trailing={timer}
         hasDivider={false}
@@ -32,6 +32,7 @@ function OtherCallCard({ call }: { call: Call }): ReactNode {
         <IconLine
           icon={isHeld ? 'pause-circle' : 'call'}
           variant="secondary"
+          maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
           color={isHeld ? 'warning' : 'success'}
         >
           {t(isHeld ? 'call.status.onHold' : 'call.status.ongoing')}

@@ -13,9 +13,9 @@ import { useLoggedParty } from '@/hooks/recents/use-logged-party';
 import { useOpenCaller } from '@/hooks/recents/use-open-caller';
 import { useLanguage } from '@/hooks/use-language';
 import { usePlaceCall } from '@/hooks/use-place-call';
+import { useTheme } from '@/hooks/use-theme';
 import type { CallGroup } from '@/types/call-log.types';
 import { formatDuration, formatTime } from '@/utils/date/format-date';
-import { joinDetails } from '@/utils/join-details';
 
 import { DirectionIcon } from './direction-icon';
 
@@ -34,6 +34,7 @@ export function CallGroupRow({
   onDelete,
 }: CallGroupRowProps): ReactNode {
   const { t } = useTranslation();
+  const { isLargeText } = useTheme();
   const language = useLanguage();
   const placeCall = usePlaceCall();
   const openCaller = useOpenCaller();
@@ -88,7 +89,8 @@ export function CallGroupRow({
         <View style={[styles.line, styles.summary]}>
           <DirectionIcon direction={call.direction} />
           <AppText variant="secondary" color="textSecondary" style={styles.fill}>
-            {isMissed ? `${time} · ` : joinDetails(time, duration || direction)}
+            {time + (isLargeText ? '\n' : ' · ')}
+            {!isMissed && (duration || direction)}
             {isMissed && (
               <AppText variant="label" color="danger">
                 {direction}
