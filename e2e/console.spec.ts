@@ -1,11 +1,13 @@
+import type { Page } from '@playwright/test';
+
 import { CONSOLE_LOGINS } from '@/dev/console-logins';
 
 import { followLink, SAMPLE_SHEET_PATH, signIn, uploadSheet } from './support/console';
 import { searchFor } from './support/search';
 import { expect, test } from './support/test';
 
-async function openMonsey(page, server) {
-  await signIn(page, server.url, CONSOLE_LOGINS.monseyEditor);
+async function openMonsey(page: Page, serverUrl: string) {
+  await signIn(page, serverUrl, CONSOLE_LOGINS.monseyEditor);
   await followLink(page, 'Monsey');
 }
 
@@ -17,7 +19,7 @@ test('a listing uploaded and published in the console is found in the app', asyn
 }) => {
   await openApp();
   const consolePage = await context.newPage();
-  await openMonsey(consolePage, server);
+  await openMonsey(consolePage, server.url);
 
   await uploadSheet(consolePage, SAMPLE_SHEET_PATH);
   await expect(consolePage.getByRole('list', { name: 'Added' })).toContainText('Zilberschlag');
@@ -33,7 +35,7 @@ test('a listing uploaded and published in the console is found in the app', asyn
 });
 
 test('a downloaded export imports back unchanged', async ({ page, server }) => {
-  await openMonsey(page, server);
+  await openMonsey(page, server.url);
   const download = page.waitForEvent('download');
   await followLink(page, 'Export');
 
@@ -43,7 +45,7 @@ test('a downloaded export imports back unchanged', async ({ page, server }) => {
 });
 
 test('leaving a form with unsaved text asks first', async ({ page, server }) => {
-  await openMonsey(page, server);
+  await openMonsey(page, server.url);
   await followLink(page, 'Add listing');
   await page.waitForLoadState();
   await page.getByRole('textbox', { name: 'Name', exact: true }).pressSequentially('Dovid');
