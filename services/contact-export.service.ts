@@ -37,6 +37,8 @@ export function createContactExportService({
   regions,
 }: ContactExportServiceOptions): ContactExportService {
   const enqueueWrite = createSerialQueue();
+  // Rereading thousands of contacts is slow, so only the next write waits for it.
+  let lastReload = Promise.resolve();
 
   async function requestAccess(): Promise<boolean> {
     const status = permissions.store.getState().contacts;
@@ -47,6 +49,7 @@ export function createContactExportService({
   }
 
   async function waitForContacts(): Promise<void> {
+    await lastReload;
     if ((await contacts.waitUntilLoaded()) === 'failed') await contacts.reloadContacts();
     const { status } = contacts.store.getState();
     if (status !== 'ready') throw new Error(`expected contacts status ready, received ${status}`);
@@ -70,7 +73,7 @@ export function createContactExportService({
     }
 
     await addressBook.createContact(newContact);
-    await contacts.reloadContacts();
+    lastReload = contacts.reloadContacts();
     return { type: 'created' };
   }
 
@@ -82,7 +85,7 @@ export function createContactExportService({
       await addressBook.addContactFields(contactId, getMissingFields(listing, contact));
     } finally {
       // A failed merge may have added some of the fields.
-      await contacts.reloadContacts();
+      lastReload = contacts.reloadContacts();
     }
   }
 

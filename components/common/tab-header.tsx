@@ -5,8 +5,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { RoundButton } from '@/components/ui/round-button';
-import { MAX_CONTROL_FONT_SCALE, SIZES, SPACING } from '@/config/theme';
+import { SIZES, SPACING } from '@/config/theme';
 import { useTheme } from '@/hooks/use-theme';
+
+/** A larger title would not fit beside the buttons' labels. */
+const MAX_TITLE_FONT_SCALE = 1.1;
 
 interface TabHeaderProps {
   title: string;
@@ -34,7 +37,7 @@ export const TabHeader = memo(function TabHeader({ title, children }: TabHeaderP
             role="heading"
             variant={isCompact ? 'heading' : 'title'}
             numberOfLines={1}
-            maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+            maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
           >
             {title}
           </AppText>

@@ -54,7 +54,15 @@ function Backdrop(props: BottomSheetBackdropProps): ReactNode {
 
 function Background({ style }: BottomSheetBackgroundProps): ReactNode {
   const { colors } = useTheme();
-  return <View style={[style, styles.background, { backgroundColor: colors.background }]} />;
+  return (
+    <View
+      style={[
+        style,
+        styles.background,
+        { backgroundColor: colors.background, borderColor: colors.divider },
+      ]}
+    />
+  );
 }
 
 function Handle(): ReactNode {
@@ -146,6 +154,9 @@ const styles = StyleSheet.create({
   backdrop: { backgroundColor: SCRIM.color },
   background: {
     pointerEvents: 'none',
+    // In the dark theme only the border sets the sheet off from the scrim.
+    borderWidth: 1,
+    marginHorizontal: -1,
     borderTopLeftRadius: RADII.sheet,
     borderTopRightRadius: RADII.sheet,
   },
