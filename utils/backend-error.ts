@@ -1,11 +1,7 @@
 import type { BackendFailure } from '@/types/backend.types';
 
-export class BackendError extends Error {
-  override readonly name = 'BackendError';
-  readonly code: BackendFailure;
+import { CodedError } from './coded-error';
 
-  constructor(code: BackendFailure, message: string, options?: ErrorOptions) {
-    super(message, options);
-    this.code = code;
-  }
+export class BackendError extends CodedError<BackendFailure> {
+  override readonly name = 'BackendError';
 }

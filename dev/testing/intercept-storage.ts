@@ -1,7 +1,7 @@
+import { observeSqlite } from '@/dev/directory/observe-sqlite';
 import type { Dependencies } from '@/types/dependencies.types';
-import type { SqliteConnection } from '@/types/sqlite.types';
 
-/** `operation` is the method's name, followed by its SQL or file URI. */
+/** `operation` is an SQL statement, or a method's name followed by its file URI. */
 type Interceptor = (operation: string) => void | Promise<void>;
 
 /** Calls `onOperation` before each SQL statement and file operation, which fails if it rejects. */
@@ -20,19 +20,12 @@ export function interceptStorage(
     };
   }
 
-  async function openConnection(databaseName: string): Promise<SqliteConnection> {
-    const connection = await sqlite.openConnection(databaseName);
-    return {
-      ...connection,
-      executeScript: intercept(connection.executeScript),
-      runStatement: intercept(connection.runStatement),
-      selectRows: intercept(connection.selectRows) as SqliteConnection['selectRows'],
-    };
-  }
-
   return {
     ...dependencies,
-    sqlite: { ...sqlite, openConnection },
+    sqlite: observeSqlite(sqlite, async ({ sql, runCall }) => {
+      await onOperation(sql);
+      return runCall();
+    }),
     files: {
       ...files,
       getFileSize: intercept(files.getFileSize),

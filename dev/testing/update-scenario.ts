@@ -53,6 +53,7 @@ export async function readView({ services, phone }: TestApp): Promise<DirectoryV
   phone.telecom.ring(CALLER_NUMBER);
   const { calls } = await phone.telecom.getTelecomState();
   phone.telecom.hangUpRemotely();
+  await phone.telecom.closeCallScreen();
   return {
     searchResults: searchResult.listings.map(({ displayName }) => displayName),
     favourites: favouriteListings.map(({ displayName }) => displayName),

@@ -95,3 +95,22 @@ test('search all communities', async ({ page, openApp, t, captureScreen }) => {
   await page.getByRole('switch').click();
   await captureScreen('communities-search-all-off');
 });
+
+test('the download card', async ({ page, openApp, t, captureScreen }) => {
+  await page.route('**/directory', answerWithBlockPage, { times: 2 });
+  await openApp({
+    preferences: { communities: ['monsey', 'lakewood'] },
+    shouldWaitForDirectory: false,
+  });
+  await page.getByRole('tab', { name: t('common.tabs.search') }).click();
+  const retryButton = page.getByRole('button', { name: t('common.retry') });
+  await retryButton.scrollIntoViewIfNeeded();
+  await captureScreen('download-card-failed');
+
+  await stallDownload(page, 'monsey');
+  await retryButton.click();
+  await captureScreen('download-card-running');
+
+  await pressButton(page, new RegExp(t('common.cancel')));
+  await captureScreen('download-card-needed');
+});

@@ -2,16 +2,11 @@ import type { ConnectivityService } from '@/services/connectivity.service';
 import { DirectoryError, type DirectoryErrorCode } from '@/services/directory/directory-error';
 import type { UpdateFailure } from '@/types/updates.types';
 import { BackendError } from '@/utils/backend-error';
+import { CodedError } from '@/utils/coded-error';
 import { isDiskFullError } from '@/utils/storage-errors';
 
-export class UpdateError extends Error {
+export class UpdateError extends CodedError<UpdateFailure> {
   override readonly name = 'UpdateError';
-  readonly code: UpdateFailure;
-
-  constructor(code: UpdateFailure, message: string) {
-    super(message);
-    this.code = code;
-  }
 }
 
 const INSTALL_FAILURES: Partial<Record<DirectoryErrorCode, UpdateFailure>> = {

@@ -53,7 +53,7 @@ async function killAtStep(killedIndex) {
 
 function findInstallCommitIndex() {
   const firstReadIndex = operations.findIndex((operation) => operation.startsWith('readBytes'));
-  return operations.indexOf('executeScript COMMIT', firstReadIndex);
+  return operations.indexOf('COMMIT', firstReadIndex);
 }
 
 beforeAll(async () => {
