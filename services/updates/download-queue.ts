@@ -3,7 +3,7 @@ import { reportError } from '@/utils/report-error';
 import { createSerialQueue } from '@/utils/serial-queue';
 
 import { deleteDownload } from './download-file';
-import { updateCommunity } from './update-community';
+import { recordCancellation, updateCommunity } from './update-community';
 import type { UpdateContext } from './update-context';
 import { classifyUpdateError } from './update-error';
 import { isOnForbiddenMobileData, isWifiMissing } from './wifi-policy';
@@ -89,11 +89,15 @@ export function createDownloadQueue(context: UpdateContext): DownloadQueue {
     }));
   }
 
+  function stopDownload(communityId: string): Promise<void> {
+    if (running?.communityId !== communityId) return recordCancellation(context, communityId);
+    running.controller.abort();
+    return running.completion;
+  }
+
   async function removeDownloads(communityIds: readonly string[]): Promise<void> {
     deleteEntries(communityIds);
-    if (!running || !communityIds.includes(running.communityId)) return;
-    running.controller.abort();
-    await running.completion;
+    await Promise.all(communityIds.map(stopDownload));
   }
 
   async function runDownload(communityId: string): Promise<void> {

@@ -79,14 +79,18 @@ export async function recordFailure(
     .catch((saveError: unknown) => reportError('save update failure', saveError));
 }
 
-async function recordCancellation(
-  { directory }: UpdateContext,
+/** Also forgets the failure of any earlier attempt. Never rejects. */
+export async function recordCancellation(
+  context: UpdateContext,
   communityId: string,
 ): Promise<void> {
+  const { directory } = context;
+  setDownloadFailure(context, communityId, undefined);
   const subscription = directory.store.getState().subscriptions[communityId];
-  const status = subscription?.installedSha256 ? 'installed' : 'none';
+  if (subscription?.status !== 'downloading' && subscription?.status !== 'failed') return;
+  const status = subscription.installedSha256 ? 'installed' : 'none';
   await directory
-    .updateSubscription(communityId, { status })
+    .updateSubscription(communityId, { status, failureReason: null })
     .catch((error: unknown) => reportError('save update cancellation', error));
 }
 

@@ -72,6 +72,19 @@ test('a cancelled download that was still queued sends no request', async () => 
   expect(app.backend.store.getState().requests).toEqual(['/communities/lakewood/directory']);
 });
 
+test('cancelling a queued retry forgets the earlier failure', async () => {
+  jest.spyOn(console, 'warn').mockImplementation();
+  app.backend.setFailureMode('serverError');
+  await updates.downloadCommunities(['lakewood']);
+
+  await Promise.all([
+    updates.downloadCommunities(['lakewood']),
+    updates.cancelDownloads(['lakewood']),
+  ]);
+
+  expect(getStatus(app, 'lakewood')).toEqual({ phase: 'downloadNeeded' });
+});
+
 test('rebuilds the caller ID snapshot once for a batch', async () => {
   const installSnapshot = jest.spyOn(app.phone.telecom, 'installCallerIdSnapshot');
 

@@ -24,14 +24,15 @@ export function StatusRow({
   hasDivider = true,
   ...props
 }: StatusRowProps): ReactNode {
-  const isActionBelow = useTheme().isLargeText && !!action;
+  const { colors, isLargeText } = useTheme();
+  const isActionBelow = isLargeText && !!action;
   return (
     <View>
       <Row {...props} action={!isActionBelow && action} hasDivider={false} />
       <Gutter style={{ marginStart: getTextInset(props) }}>
         {!!note && <View style={styles.note}>{note}</View>}
         {isActionBelow && <View style={styles.action}>{action}</View>}
-        {hasDivider && <Divider />}
+        {hasDivider && <Divider style={{ backgroundColor: colors.divider }} />}
       </Gutter>
     </View>
   );
