@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressButton, renderCallRoot, runAndSettle } from '@/dev/testing/calls';
+import { renderCallRoot, runAndSettle } from '@/dev/testing/calls';
+import { pressControl } from '@/dev/testing/press-control';
 
 const ROSENFELD = '+18455550142';
 
@@ -41,7 +42,7 @@ test('prefers the explanation of the system', async () => {
 test('Call again dials the failed number', async () => {
   const telecom = await endOutgoingCall(({ failCall }) => failCall('busy'));
 
-  await pressButton('Call again');
+  await pressControl('Call again');
 
   expect(telecom.listRequests('call')).toEqual([ROSENFELD, ROSENFELD]);
 });
@@ -49,7 +50,7 @@ test('Call again dials the failed number', async () => {
 test('Close closes the call screen at once', async () => {
   const telecom = await endOutgoingCall(({ failCall }) => failCall('busy'));
 
-  await pressButton('Close');
+  await pressControl('Close');
 
   expect(telecom.store.getState().isCallScreenVisible).toBe(false);
 });

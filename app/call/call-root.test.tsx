@@ -3,7 +3,8 @@ import { LinearGradient } from 'expo-linear-gradient';
 
 import { createFakePhone, grantFullAccess } from '@/dev/stand-ins/fake-phone';
 import { createMemoryStorage } from '@/dev/stand-ins/memory-storage';
-import { pressButton, runAndSettle } from '@/dev/testing/calls';
+import { runAndSettle } from '@/dev/testing/calls';
+import { pressControl } from '@/dev/testing/press-control';
 import { PREFERENCES_KEY } from '@/services/preferences.service';
 
 import { CallRoot } from './call-root';
@@ -63,16 +64,16 @@ describe('after a rendering error', () => {
   test('a call can be answered', async () => {
     const telecom = await startProcessForCall();
 
-    await pressButton('Answer');
+    await pressControl('Answer');
 
     expect(telecom.store.getState().calls).toMatchObject([{ state: 'active' }]);
   });
 
   test('a call can be ended', async () => {
     const telecom = await startProcessForCall();
-    await pressButton('Answer');
+    await pressControl('Answer');
 
-    await pressButton('End');
+    await pressControl('End');
 
     expect(telecom.store.getState().calls).toEqual([]);
   });
@@ -81,7 +82,7 @@ describe('after a rendering error', () => {
     await startProcessForCall();
     renderGradient.mockRestore();
 
-    await pressButton('Show all controls');
+    await pressControl('Show all controls');
 
     expect(screen.getByRole('button', { name: 'Reply by message' })).toBeVisible();
   });

@@ -1,6 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { pressButton, renderCallRoot, runAndSettle } from '@/dev/testing/calls';
+import { renderCallRoot, runAndSettle } from '@/dev/testing/calls';
+import { pressControl } from '@/dev/testing/press-control';
 
 const ROSENFELD = '+18455550142';
 const BAKERY = '+18455550126';
@@ -59,7 +60,7 @@ describe.each([
   test('turns on', async () => {
     const telecom = await connectCall();
 
-    await pressButton(offLabel);
+    await pressControl(offLabel);
 
     expect(telecom.store.getState()).toMatchObject(expectedOnState);
   });
@@ -67,8 +68,8 @@ describe.each([
   test('turns off again', async () => {
     const telecom = await connectCall();
 
-    await pressButton(offLabel);
-    await pressButton(onLabel);
+    await pressControl(offLabel);
+    await pressControl(onLabel);
 
     expect(telecom.store.getState()).toMatchObject(expectedOffState);
   });
@@ -84,8 +85,8 @@ test('with Bluetooth connected, the audio route is chosen from a list', async ()
   const telecom = await connectCall();
   await runAndSettle(() => telecom.setAudioAccessories(['bluetooth']));
 
-  await pressButton('Bluetooth');
-  await runAndSettle(() => fireEvent.press(screen.getByRole('radio', { name: 'Phone' })));
+  await pressControl('Bluetooth');
+  await pressControl('Phone', 'radio');
 
   expect(telecom.store.getState().audioRoute).toBe('earpiece');
 });
@@ -93,9 +94,9 @@ test('with Bluetooth connected, the audio route is chosen from a list', async ()
 describe('tones', () => {
   test('the keypad sends and echoes them', async () => {
     const telecom = await connectCall();
-    await pressButton('Keypad');
+    await pressControl('Keypad');
 
-    for (const digit of '21#') await pressButton(digit);
+    for (const digit of '21#') await pressControl(digit);
 
     expect(telecom.listRequests('dtmf')).toEqual(['2', '1', '#']);
     expect(screen.getByLabelText('Keys pressed: 21#')).toBeVisible();
@@ -103,10 +104,10 @@ describe('tones', () => {
 
   test('hiding the keypad also hides them', async () => {
     await connectCall();
-    await pressButton('Keypad');
-    await pressButton('2');
+    await pressControl('Keypad');
+    await pressControl('2');
 
-    await pressButton('Hide');
+    await pressControl('Hide');
 
     expect(screen.queryByLabelText(/^Keys pressed/)).toBeNull();
   });
@@ -127,7 +128,7 @@ describe('tones', () => {
   ])('%s answers the prompt of a wait character', async (label, expectedTones) => {
     const telecom = await connectCall(`${BAKERY};21`);
 
-    await pressButton(label);
+    await pressControl(label);
 
     expect(telecom.listRequests('dtmf')).toEqual(expectedTones);
     expect(telecom.store.getState().calls).toMatchObject([{ remainingPostDialDigits: null }]);
@@ -144,7 +145,7 @@ describe('with two SIMs', () => {
   test('the call uses the chosen one', async () => {
     const telecom = await dialNumber(ROSENFELD, 2);
 
-    await pressButton('Work');
+    await pressControl('Work');
 
     expect(telecom.listRequests('phoneAccount')).toEqual(['sim-2']);
   });
@@ -152,7 +153,7 @@ describe('with two SIMs', () => {
   test('Cancel ends the call', async () => {
     const telecom = await dialNumber(ROSENFELD, 2);
 
-    await pressButton('Cancel');
+    await pressControl('Cancel');
 
     expect(telecom.store.getState().calls).toEqual([]);
   });
@@ -162,7 +163,7 @@ describe('a second call', () => {
   test('Add call opens the dial pad', async () => {
     const telecom = await connectCall();
 
-    await pressButton('Add call');
+    await pressControl('Add call');
 
     expect(await telecom.consumeLaunchRequest()).toEqual({ screen: 'dialPad', dialString: '' });
   });
@@ -171,7 +172,7 @@ describe('a second call', () => {
     const telecom = await connectCall();
     telecom.store.setState({ isLocked: true });
 
-    await pressButton('Add call');
+    await pressControl('Add call');
 
     expect(screen.getByRole('alert')).toHaveTextContent('Unlock the phone to add a call');
   });
@@ -186,7 +187,7 @@ describe('a second call', () => {
   test('Swap returns to the held call', async () => {
     await connectTwoCalls();
 
-    await pressButton('Swap');
+    await pressControl('Swap');
 
     expect(screen.getByRole('heading', { name: 'Dovid Rosenfeld' })).toBeVisible();
   });
@@ -194,7 +195,7 @@ describe('a second call', () => {
   test('End ends only the call on screen', async () => {
     const telecom = await connectTwoCalls();
 
-    await pressButton('End');
+    await pressControl('End');
 
     expect(telecom.store.getState().calls).toMatchObject([{ number: ROSENFELD }]);
   });
@@ -213,7 +214,7 @@ describe('a conference', () => {
   test('starts with Merge', async () => {
     await connectTwoCalls();
 
-    await pressButton('Merge');
+    await pressControl('Merge');
 
     expect(screen.getByRole('heading', { name: 'Conference call' })).toBeVisible();
     expect(screen.getByText('Dovid Rosenfeld · Golden Crust Bakery')).toBeVisible();
@@ -230,10 +231,10 @@ describe('a conference', () => {
     ],
   ])('offers "%s"', async (label, expectedCalls) => {
     const telecom = await connectTwoCalls();
-    await pressButton('Merge');
+    await pressControl('Merge');
 
-    await pressButton('Manage');
-    await pressButton(label);
+    await pressControl('Manage');
+    await pressControl(label);
 
     expect(telecom.store.getState().calls).toMatchObject(expectedCalls);
   });

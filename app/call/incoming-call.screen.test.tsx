@@ -2,7 +2,8 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { Image } from 'react-native';
 
 import { buildContact } from '@/dev/stand-ins/fake-address-book';
-import { pressButton, renderCallRoot, runAndSettle } from '@/dev/testing/calls';
+import { renderCallRoot, runAndSettle } from '@/dev/testing/calls';
+import { pressControl } from '@/dev/testing/press-control';
 
 const ROSENFELD = '+18455550142';
 const ADLER = '+18455550147';
@@ -19,7 +20,7 @@ async function receiveCall(number, preferences) {
 
 async function receiveWaitingCall() {
   const telecom = await receiveCall(ROSENFELD);
-  await pressButton('Answer');
+  await pressControl('Answer');
   await runAndSettle(() => telecom.ring(ADLER));
   return telecom;
 }
@@ -91,7 +92,7 @@ describe('the caller', () => {
 test('Answer connects the call', async () => {
   const telecom = await receiveCall(ROSENFELD);
 
-  await pressButton('Answer');
+  await pressControl('Answer');
 
   expect(getCallStates(telecom)).toEqual([[ROSENFELD, 'active']]);
 });
@@ -107,7 +108,7 @@ test('the hardware Call key leads to the in-call screen', async () => {
 test('Decline ends the call', async () => {
   await receiveCall(ROSENFELD);
 
-  await pressButton('Decline');
+  await pressControl('Decline');
 
   expect(screen.getByText('Call declined')).toBeVisible();
 });
@@ -124,7 +125,7 @@ test('a failure to answer is shown, and Answer stays', async () => {
   const telecom = await receiveCall(ROSENFELD);
   telecom.store.setState({ failingMethods: ['answerCall'] });
 
-  await pressButton('Answer');
+  await pressControl('Answer');
 
   expect(screen.getByRole('alert')).toHaveTextContent(/didn’t work/);
   expect(screen.getByRole('button', { name: 'Answer' })).toBeEnabled();
@@ -134,8 +135,8 @@ describe('reply by message', () => {
   test('declines the call with the chosen message', async () => {
     const telecom = await receiveCall(ROSENFELD);
 
-    await pressButton('Reply by message');
-    await pressButton('I’ll call you later.');
+    await pressControl('Reply by message');
+    await pressControl('I’ll call you later.');
 
     expect(telecom.listRequests('replyMessage')).toEqual(['I’ll call you later.']);
     expect(getCallStates(telecom)).toEqual([]);
@@ -149,7 +150,7 @@ describe('reply by message', () => {
 
   test('does not stay open for the next caller', async () => {
     const telecom = await receiveCall(ROSENFELD);
-    await pressButton('Reply by message');
+    await pressControl('Reply by message');
 
     await runAndSettle(() => {
       telecom.hangUpRemotely();
@@ -171,7 +172,7 @@ describe('call waiting', () => {
   test('Hold & answer holds the current call', async () => {
     const telecom = await receiveWaitingCall();
 
-    await pressButton('Hold & answer');
+    await pressControl('Hold & answer');
 
     expect(getCallStates(telecom)).toEqual([
       [ROSENFELD, 'holding'],
@@ -182,7 +183,7 @@ describe('call waiting', () => {
   test('End & answer ends the current call', async () => {
     const telecom = await receiveWaitingCall();
 
-    await pressButton('End & answer');
+    await pressControl('End & answer');
 
     await waitFor(() => expect(getCallStates(telecom)).toEqual([[ADLER, 'active']]));
   });
@@ -190,7 +191,7 @@ describe('call waiting', () => {
   test('Decline leaves the current call connected', async () => {
     const telecom = await receiveWaitingCall();
 
-    await pressButton('Decline');
+    await pressControl('Decline');
 
     expect(getCallStates(telecom)).toEqual([[ROSENFELD, 'active']]);
   });

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { pressButton } from '@/dev/testing/calls';
+import { pressControl } from '@/dev/testing/press-control';
 import { renderApp } from '@/dev/testing/render-app';
 
 const ROSENFELD = '+18455550142';
@@ -9,14 +9,14 @@ const blockRosenfeld = (telecom) => telecom.blockNumber(ROSENFELD);
 
 async function openBlockedNumbers(prepareTelecom) {
   const { phone } = await renderApp({ prepare: (app) => prepareTelecom?.(app.phone.telecom) });
-  await pressButton('Preferences');
-  await pressButton(/^Blocked numbers/);
+  await pressControl('Preferences');
+  await pressControl(/^Blocked numbers/);
   return phone.telecom;
 }
 
 async function submitNumber(text) {
   fireEvent.changeText(await screen.findByLabelText('Number to block'), text);
-  await pressButton('Block');
+  await pressControl('Block');
 }
 
 test('blocks a typed number and lists it by name', async () => {
@@ -50,16 +50,16 @@ test('keeps the typed number if blocking fails', async () => {
 test('unblocks a number', async () => {
   await openBlockedNumbers(blockRosenfeld);
 
-  await pressButton('Unblock Dovid Rosenfeld');
+  await pressControl('Unblock Dovid Rosenfeld');
 
   expect(await screen.findByText('No blocked numbers')).toBeVisible();
 });
 
 test('Undo blocks the number again', async () => {
   const telecom = await openBlockedNumbers(blockRosenfeld);
-  await pressButton('Unblock Dovid Rosenfeld');
+  await pressControl('Unblock Dovid Rosenfeld');
 
-  await pressButton('Undo');
+  await pressControl('Undo');
 
   expect(await telecom.listBlockedNumbers()).toMatchObject([{ number: ROSENFELD }]);
 });
@@ -76,7 +76,7 @@ test('a failed read can be retried', async () => {
   );
   telecom.store.setState({ failingMethods: [] });
 
-  await pressButton('Retry');
+  await pressControl('Retry');
 
   expect(await screen.findByText('No blocked numbers')).toBeVisible();
 });

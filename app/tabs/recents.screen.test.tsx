@@ -1,7 +1,8 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildContact } from '@/dev/stand-ins/fake-address-book';
-import { pressButton, runAndSettle } from '@/dev/testing/calls';
+import { runAndSettle } from '@/dev/testing/calls';
+import { pressControl } from '@/dev/testing/press-control';
 import { renderApp } from '@/dev/testing/render-app';
 import { formatHebrewDate } from '@/utils/date/format-hebrew-date';
 
@@ -25,9 +26,8 @@ function renderWithCalls(calls = MIXED_CALLS, preparePhone) {
   });
 }
 
-async function selectTab(name) {
-  const tab = await screen.findByRole('tab', { name });
-  await runAndSettle(() => fireEvent.press(tab));
+function selectTab(name) {
+  return pressControl(name, 'tab');
 }
 
 async function openRecents(calls, preparePhone) {
@@ -101,9 +101,9 @@ describe('a row', () => {
 
   test('lists every call of a group on request', async () => {
     await openRecents(Array(5).fill(MIXED_CALLS[0]));
-    await pressButton('Options for Dovid Rosenfeld');
+    await pressControl('Options for Dovid Rosenfeld');
 
-    await pressButton('Show 2 more calls');
+    await pressControl('Show 2 more calls');
 
     expect(screen.getAllByText(/^Today, /)).toHaveLength(5);
   });
@@ -111,7 +111,7 @@ describe('a row', () => {
   test('opens the details of a known caller, with the calls', async () => {
     await openRecents();
 
-    await pressButton(/^Dovid Rosenfeld, /);
+    await pressControl(/^Dovid Rosenfeld, /);
 
     expect(await screen.findByText('18 Alder Lane')).toBeVisible();
     expect(screen.getByRole('heading', { name: 'Recent calls' })).toBeVisible();
@@ -120,7 +120,7 @@ describe('a row', () => {
   test('calls back', async () => {
     const { phone } = await openRecents();
 
-    await pressButton('Call Miriam Adler');
+    await pressControl('Call Miriam Adler');
 
     expect(phone.telecom.listRequests('call')).toEqual(['+18455550147']);
   });
@@ -162,8 +162,8 @@ describe('the sheet of an unknown number', () => {
   ])('%s passes the number to the phone', async (label, getReceivedNumber) => {
     const { phone } = await openRecents();
 
-    await pressButton(/555-0149., Declined/);
-    await pressButton(label);
+    await pressControl(/555-0149., Declined/);
+    await pressControl(label);
 
     expect(await getReceivedNumber(phone)).toBe(UNKNOWN);
   });
@@ -173,8 +173,8 @@ describe('the sheet of an unknown number', () => {
       telecom.blockNumber('(917) 555-0149'),
     );
 
-    await pressButton(/555-0149., Declined/);
-    await pressButton('Unblock');
+    await pressControl(/555-0149., Declined/);
+    await pressControl('Unblock');
 
     expect(phone.telecom.store.getState().blockedNumbers).toEqual([]);
   });
@@ -183,8 +183,8 @@ describe('the sheet of an unknown number', () => {
 describe('deleting without a swipe', () => {
   async function deleteFirstCall(preparePhone) {
     const app = await openRecents(MIXED_CALLS.slice(0, 2), preparePhone);
-    await pressButton('Options for Dovid Rosenfeld');
-    await pressButton('Delete');
+    await pressControl('Options for Dovid Rosenfeld');
+    await pressControl('Delete');
     return app;
   }
 
@@ -206,7 +206,7 @@ describe('deleting without a swipe', () => {
   test('can be undone', async () => {
     await deleteFirstCall();
 
-    await pressButton('Undo');
+    await pressControl('Undo');
 
     await expectTitles(['Dovid Rosenfeld', 'Miriam Adler']);
   });
@@ -257,7 +257,7 @@ describe('without access to the call log', () => {
   test('offers the settings', async () => {
     const { phone } = await openRecents(MIXED_CALLS, denyCallLog);
 
-    await pressButton('Open Settings');
+    await pressControl('Open Settings');
 
     expect(phone.telecom.listRequests('settings')).toEqual(['appDetails']);
   });
@@ -277,7 +277,7 @@ describe('without access to the call log', () => {
   test('lists the calls once the app is set as the phone app', async () => {
     await openRecents([MIXED_CALLS[0]], ({ telecom }) => telecom.setRole('notHeld'));
 
-    await pressButton('Set as phone app');
+    await pressControl('Set as phone app');
 
     await expectTitles(['Dovid Rosenfeld']);
   });
@@ -290,7 +290,7 @@ test('a failed read can be retried', async () => {
   await screen.findByText('Couldn’t load your calls');
   phone.telecom.store.setState({ failingMethods: [] });
 
-  await pressButton('Retry');
+  await pressControl('Retry');
 
   await expectTitles(['Dovid Rosenfeld']);
 });

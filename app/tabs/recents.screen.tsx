@@ -31,7 +31,7 @@ function CallLog(): ReactNode {
           onChange={setFilter}
         />
       </Gutter>
-      <FilteredRecents key={filter} filter={filter} />
+      <FilteredRecents filter={filter} />
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, render } from '@testing-library/react-native';
 
 import { CallRoot } from '@/app/call/call-root';
 
@@ -23,9 +23,4 @@ export async function runAndSettle(action: () => unknown): Promise<void> {
   await act(async () => {
     await action();
   });
-}
-
-export async function pressButton(name: string | RegExp): Promise<void> {
-  const button = await screen.findByRole('button', { name });
-  await runAndSettle(() => fireEvent.press(button));
 }

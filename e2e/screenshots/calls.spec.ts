@@ -1,8 +1,5 @@
+import { pressButton } from '@/e2e/support/press-button';
 import { test } from '@/e2e/support/screenshot-test';
-
-function pressButton(page, name) {
-  return page.getByRole('button', { name, exact: true }).last().click();
-}
 
 function ringInstead(page, number) {
   return page.evaluate((callerNumber) => {

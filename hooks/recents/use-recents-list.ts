@@ -8,6 +8,8 @@ import { buildRecentsItems } from '@/utils/calls/recents-items';
 
 interface Recents {
   items: RecentsItem[];
+  /** The filter of `items`, which is the previous one while a new one loads. */
+  loadedFilter: CallLogFilter;
   status: RecentsListState['status'];
   loadNextPage(): void;
   reloadPages(): void;
@@ -15,11 +17,12 @@ interface Recents {
 
 export function useRecentsList(filter: CallLogFilter): Recents {
   const services = useServices();
-  const list = useMemo(() => createRecentsList(services, filter), [services, filter]);
-  const { calls, hasMore, status } = useStore(list.store);
+  const list = useMemo(() => createRecentsList(services), [services]);
+  const { filter: loadedFilter, calls, hasMore, status } = useStore(list.store);
   const deletedEntryIds = useStore(services.callLog.store, (state) => state.deletedEntryIds);
 
   useEffect(() => list.start(), [list]);
+  useEffect(() => void list.selectFilter(filter), [list, filter]);
 
   const items = useMemo(
     () => buildRecentsItems(calls.filter(({ id }) => !deletedEntryIds.has(id))),
@@ -34,6 +37,7 @@ export function useRecentsList(filter: CallLogFilter): Recents {
 
   return {
     items,
+    loadedFilter,
     status: needsNextPage ? 'loading' : status,
     loadNextPage: list.loadNextPage,
     reloadPages: list.reloadPages,

@@ -8,7 +8,7 @@ const CALL_COUNT = 2.5 * RECENTS_PAGE_SIZE;
 async function createList(dependencies) {
   const calls = Array(CALL_COUNT).fill({ number: '+18455550142', type: 'incoming', minutesAgo: 1 });
   const app = await startNumberServices({ calls, dependencies });
-  const list = createRecentsList(app.services, 'all');
+  const list = createRecentsList(app.services);
   await list.reloadPages();
   return { ...app, list, getCalls: () => list.store.getState().calls };
 }
@@ -60,6 +60,28 @@ test('a failed page keeps the loaded calls', async () => {
 
   expect(list.store.getState().status).toBe('failed');
   expect(getCalls()).toHaveLength(RECENTS_PAGE_SIZE);
+});
+
+test('shows the filter that was selected last', async () => {
+  const { list } = await createList();
+
+  await Promise.all([
+    list.selectFilter('incoming'),
+    list.loadNextPage(),
+    list.selectFilter('missed'),
+  ]);
+
+  expect(list.store.getState()).toMatchObject({ filter: 'missed', calls: [] });
+});
+
+test('a filter that fails to load does not keep the calls of the previous one', async () => {
+  jest.spyOn(console, 'warn').mockImplementation();
+  const { list, phone, getCalls } = await createList();
+  phone.telecom.store.setState({ failingMethods: ['queryCallLog'] });
+
+  await list.selectFilter('outgoing');
+
+  expect(getCalls()).toEqual([]);
 });
 
 test('lists the calls when the database cannot be opened', async () => {

@@ -1,9 +1,10 @@
 import type { ParsingRegions } from '@/types/phone.types';
 import { extractDigits, splitPostDial } from '@/utils/phone/dial-string';
-import { getMatchNumbers, matchesContactNumber } from '@/utils/phone/match-number';
-
-/** Every written form of one number contains its last digits. */
-const COMMON_SUFFIX_LENGTH = 5;
+import {
+  getMatchNumbers,
+  getSubscriberSuffix,
+  matchesContactNumber,
+} from '@/utils/phone/match-number';
 
 /**
  * Whether a call with `callNumber` is a call with the party saved as `savedNumber`.
@@ -15,7 +16,7 @@ export function isSameNumber(
   regions: ParsingRegions,
 ): boolean {
   if (savedNumber === callNumber) return true;
-  const suffix = extractDigits(splitPostDial(callNumber).number).slice(-COMMON_SUFFIX_LENGTH);
+  const suffix = getSubscriberSuffix(splitPostDial(callNumber).number);
   return (
     extractDigits(savedNumber).includes(suffix) &&
     getMatchNumbers(callNumber, regions).some((matchNumber) =>

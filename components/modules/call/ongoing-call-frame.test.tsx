@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressButton, runAndSettle } from '@/dev/testing/calls';
+import { runAndSettle } from '@/dev/testing/calls';
+import { pressControl } from '@/dev/testing/press-control';
 import { renderApp } from '@/dev/testing/render-app';
 
 const BAR_LABEL = 'Return to call: Dovid Rosenfeld';
@@ -18,7 +19,7 @@ async function leaveCallScreen() {
 test('the bar returns to the call screen', async () => {
   const telecom = await leaveCallScreen();
 
-  await pressButton(BAR_LABEL);
+  await pressControl(BAR_LABEL);
 
   expect(telecom.store.getState().isCallScreenVisible).toBe(true);
 });

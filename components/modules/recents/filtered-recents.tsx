@@ -16,7 +16,7 @@ import { RecentsList } from './recents-list';
 /** The calls of one filter, or why there are none to show. */
 export function FilteredRecents({ filter }: { filter: CallLogFilter }): ReactNode {
   const { t } = useTranslation();
-  const { items, status, loadNextPage, reloadPages } = useRecentsList(filter);
+  const { items, loadedFilter, status, loadNextPage, reloadPages } = useRecentsList(filter);
   const failure = {
     icon: 'alert-circle-outline',
     title: t('recents.failed.title'),
@@ -29,7 +29,7 @@ export function FilteredRecents({ filter }: { filter: CallLogFilter }): ReactNod
     return status === 'failed' ? (
       <EmptyState {...failure} />
     ) : (
-      <RecentsEmptyState filter={filter} />
+      <RecentsEmptyState filter={loadedFilter} />
     );
   }
   return (
@@ -39,7 +39,7 @@ export function FilteredRecents({ filter }: { filter: CallLogFilter }): ReactNod
           <Banner tone="danger" {...failure} />
         </Gutter>
       )}
-      <RecentsList items={items} onEndReached={loadNextPage} />
+      <RecentsList items={items} filter={loadedFilter} onEndReached={loadNextPage} />
     </>
   );
 }

@@ -1,11 +1,11 @@
 import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
-import { useCallback, useRef, useState, type ReactNode } from 'react';
+import { useCallback, useLayoutEffect, useRef, useState, type ReactNode } from 'react';
 import { LayoutAnimation, StyleSheet } from 'react-native';
 
 import { Sheet } from '@/components/ui/sheet';
 import { DURATIONS_MS, SPACING } from '@/config/theme';
 import { useDeleteCalls } from '@/hooks/recents/use-delete-calls';
-import type { CallGroup, RecentsItem } from '@/types/call-log.types';
+import type { CallGroup, CallLogFilter, RecentsItem } from '@/types/call-log.types';
 
 import { CallOptions } from './call-options';
 import { DayHeader } from './day-header';
@@ -20,14 +20,21 @@ const COLLAPSE_ANIMATION = {
 
 interface RecentsListProps {
   items: RecentsItem[];
+  /** A new filter reuses the mounted rows, and scrolls to the top. */
+  filter: CallLogFilter;
   onEndReached(): void;
 }
 
-export function RecentsList({ items, onEndReached }: RecentsListProps): ReactNode {
+export function RecentsList({ items, filter, onEndReached }: RecentsListProps): ReactNode {
   const listRef = useRef<FlashListRef<RecentsItem>>(null);
   const [revealedKey, setRevealedKey] = useState<string | null>(null);
   const [selectedGroup, setSelectedGroup] = useState<CallGroup | null>(null);
   const deleteCalls = useDeleteCalls();
+
+  useLayoutEffect(() => {
+    listRef.current?.scrollToTop({ animated: false });
+    return () => setRevealedKey(null);
+  }, [filter]);
 
   const deleteGroup = useCallback(
     (group: CallGroup) => {
