@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { pressControl, typeKeys } from '@/dev/testing/dial-pad';
+import { typeKeys } from '@/dev/testing/dial-pad';
+import { pressControl } from '@/dev/testing/press-control';
 import { renderApp } from '@/dev/testing/render-app';
 
 async function openDialer(dialString) {

@@ -1,7 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { buildContact } from '@/dev/stand-ins/fake-address-book';
-import { longPressControl, pressControl, renderDialPad } from '@/dev/testing/dial-pad';
+import { longPressControl, renderDialPad } from '@/dev/testing/dial-pad';
+import { pressControl } from '@/dev/testing/press-control';
 
 const preferences = { speedDial: [{ digit: '2', dialString: '+18455550142' }] };
 

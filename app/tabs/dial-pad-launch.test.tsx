@@ -1,7 +1,8 @@
 import { render, screen } from '@testing-library/react-native';
 
 import { MainRoot } from '@/app/main-root';
-import { pressControl, typeKeys } from '@/dev/testing/dial-pad';
+import { typeKeys } from '@/dev/testing/dial-pad';
+import { pressControl } from '@/dev/testing/press-control';
 import { UNAVAILABLE_SQLITE } from '@/dev/testing/number-sources';
 import { createTestApp } from '@/dev/testing/test-app';
 

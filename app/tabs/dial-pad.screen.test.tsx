@@ -2,7 +2,8 @@ import { act, screen } from '@testing-library/react-native';
 import { TextInput } from 'react-native';
 
 import { buildContact } from '@/dev/stand-ins/fake-address-book';
-import { longPressControl, pressControl, renderDialPad, typeKeys } from '@/dev/testing/dial-pad';
+import { longPressControl, renderDialPad, typeKeys } from '@/dev/testing/dial-pad';
+import { pressControl } from '@/dev/testing/press-control';
 
 const MIRIAM = buildContact('Miriam Adler', '(845) 555-0147');
 

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { addNumberSources, type NumberSources } from './number-sources';
+import { pressControl } from './press-control';
 import { renderApp } from './render-app';
 import type { TestApp, TestAppOptions } from './test-app';
 
@@ -8,13 +9,8 @@ export function renderDialPad(options: NumberSources & TestAppOptions = {}): Pro
   return renderApp({ ...options, prepare: (app) => addNumberSources(app, options) });
 }
 
-export async function pressControl(label: string | RegExp): Promise<void> {
-  const control = await screen.findByLabelText(label);
-  await act(async () => fireEvent.press(control));
-}
-
-export async function longPressControl(label: string | RegExp): Promise<void> {
-  const control = await screen.findByLabelText(label);
+export async function longPressControl(name: string): Promise<void> {
+  const control = await screen.findByRole('button', { name });
   await act(async () => fireEvent(control, 'longPress'));
 }
 

@@ -21,20 +21,6 @@ export const UNAVAILABLE_SQLITE: Sqlite = {
 const subscriptions: Unsubscribe[] = [];
 afterEach(() => subscriptions.splice(0).forEach((unsubscribe) => unsubscribe()));
 
-export function buildResidence(displayName: string, e164: string): PublishedListing {
-  return {
-    id: displayName,
-    kind: 'residential',
-    displayName,
-    keywords: [],
-    street: '',
-    city: 'Monsey',
-    isEmergency: false,
-    updatedVersion: 1,
-    phones: [{ e164, label: 'home', isPrimary: true }],
-  };
-}
-
 export function addNumberSources({ phone, backend }: TestApp, sources: NumberSources): void {
   phone.addressBook.store.setState({ contacts: sources.contacts ?? [] });
   phone.telecom.setCallHistory(sources.calls ?? []);

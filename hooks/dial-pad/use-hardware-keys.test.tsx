@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { pressControl, renderDialPad } from '@/dev/testing/dial-pad';
+import { renderDialPad } from '@/dev/testing/dial-pad';
+import { pressControl } from '@/dev/testing/press-control';
 
 async function pressKeys(phone, keys) {
   for (const key of keys) await act(async () => phone.telecom.pressHardwareKey(key));
@@ -40,7 +41,7 @@ test('no digit is lost when several arrive before the dial pad renders', async (
 
 test('no digit is lost when several arrive at once on another tab', async () => {
   const { phone } = await renderDialPad();
-  await pressControl('Notices');
+  await pressControl('Notices', 'tab');
 
   await act(async () => [...'911'].forEach((key) => phone.telecom.pressHardwareKey(key)));
 

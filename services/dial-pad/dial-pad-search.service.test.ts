@@ -1,14 +1,11 @@
 import { buildContact } from '@/dev/stand-ins/fake-address-book';
-import {
-  buildResidence,
-  startNumberServices,
-  UNAVAILABLE_SQLITE,
-} from '@/dev/testing/number-sources';
+import { startNumberServices, UNAVAILABLE_SQLITE } from '@/dev/testing/number-sources';
+import { createListing } from '@/dev/testing/test-directory';
 import { getCallerName } from '@/utils/caller-name';
 
 const MIRIAM = buildContact('Miriam Adler', '(845) 555-0147');
 const MANY_LISTINGS = Array.from({ length: 60 }, (_, index) =>
-  buildResidence(`Listing ${index}`, `+1845767${1000 + index}`),
+  createListing({ id: `Listing ${index}`, numbers: [`+1845767${1000 + index}`] }),
 );
 
 function buildCall(number, fields) {
@@ -46,7 +43,10 @@ test('shows the listing instead if the user prefers the directory', async () => 
 });
 
 test('shows each of the listings that share a number', async () => {
-  const listings = [buildResidence('Ari', '+18455550190'), buildResidence('Ben', '+18455550190')];
+  const listings = [
+    createListing({ id: 'Ari', numbers: ['+18455550190'] }),
+    createListing({ id: 'Ben', numbers: ['+18455550190'] }),
+  ];
 
   expect(await findRows({ listings }, '0190')).toEqual(['listing Ari', 'listing Ben']);
 });
@@ -70,7 +70,7 @@ test('matches the country code of a contact that was saved without it', async ()
 test('lists T9 name matches after number matches', async () => {
   const options = {
     contacts: [buildContact('Chaya Rosen', '845-555-0118')],
-    listings: [buildResidence('Ari', '+18457673600')],
+    listings: [createListing({ id: 'Ari', numbers: ['+18457673600'] })],
   };
 
   expect(await findRows(options, '76736')).toEqual(['listing Ari', 'contact Chaya Rosen']);

@@ -25,7 +25,8 @@ function Panel({ defaultScope }: { defaultScope: 'selected' | 'all' }): ReactNod
       onLayout={(event) => setHeight(event.nativeEvent.layout.height)}
       style={[styles.panel, (hasNumber || isCompact) && { borderColor: colors.divider }]}
     >
-      {hasNumber ? <TypingPanel filter={filter} height={height} /> : <IdlePanel />}
+      <IdlePanel isHidden={hasNumber} />
+      {hasNumber && <TypingPanel filter={filter} height={height} />}
     </View>
   );
 }

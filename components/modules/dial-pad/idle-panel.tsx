@@ -16,6 +16,15 @@ import { useTheme } from '@/hooks/use-theme';
 
 import { NumberField } from './number-field';
 
+// Constant elements, so that hiding the panel on the first key does not render them again.
+const BANNERS = (
+  <Gutter gap={SPACING.sm}>
+    <DialerStatusBanner />
+    <DownloadNeeded scope="selected" />
+  </Gutter>
+);
+const FAVOURITES = <FavouritesStrip />;
+
 function SearchByNameButton(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -37,22 +46,17 @@ function SearchByNameButton(): ReactNode {
   );
 }
 
-/** Shown while the field is empty. */
-export function IdlePanel(): ReactNode {
+/** Shown while the field is empty. It stays mounted, so the favourites return without a reload. */
+export function IdlePanel({ isHidden }: { isHidden: boolean }): ReactNode {
   const { t } = useTranslation();
   const { isCompact } = useTheme();
   const isOnboardingComplete = usePreference('isOnboardingComplete');
 
   return (
-    <ScrollView contentContainerStyle={styles.content}>
-      {isOnboardingComplete && (
-        <Gutter gap={SPACING.sm}>
-          <DialerStatusBanner />
-          <DownloadNeeded scope="selected" />
-        </Gutter>
-      )}
+    <ScrollView style={isHidden && styles.hidden} contentContainerStyle={styles.content}>
+      {isOnboardingComplete && BANNERS}
       <Gutter style={styles.prompt}>
-        {!isCompact && <NumberField />}
+        {!isCompact && !isHidden && <NumberField />}
         {isOnboardingComplete ? (
           <SearchByNameButton />
         ) : (
@@ -61,12 +65,13 @@ export function IdlePanel(): ReactNode {
           </AppText>
         )}
       </Gutter>
-      {isOnboardingComplete && <FavouritesStrip />}
+      {isOnboardingComplete && FAVOURITES}
     </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
+  hidden: { display: 'none' },
   content: { flexGrow: 1 },
   prompt: { flexGrow: 1, justifyContent: 'center' },
   searchButton: { alignSelf: 'center' },
