@@ -67,6 +67,8 @@ export function publishTelecomState({ store, getListeners }: Phone): () => Telec
       () => store.setState({ isCallScreenVisible: false }),
       isFailure ? FAILED_SCREEN_DURATION_MS : ENDED_SCREEN_DURATION_MS,
     );
+    // Under Node, the timer must not keep a finished test run alive.
+    if (typeof closeTimer === 'object') closeTimer.unref();
   }
 
   store.subscribe((state, previousState) => {

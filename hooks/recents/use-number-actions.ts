@@ -1,11 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
 import { useAddToContacts } from '@/hooks/use-add-to-contacts';
+import { useComposeMessage } from '@/hooks/use-compose-message';
+import { useCopyText } from '@/hooks/use-copy-text';
 import { useNumberBlocking } from '@/hooks/use-number-blocking';
 import { usePlaceCall } from '@/hooks/use-place-call';
-import { useRunAction } from '@/hooks/use-run-action';
-import { useServices } from '@/hooks/use-services';
-import { useToast } from '@/hooks/use-toast';
 import type { ResolvedCaller } from '@/types/caller-id.types';
 import type { UiAction } from '@/types/ui.types';
 import { toPartyNumber } from '@/utils/phone/match-number';
@@ -24,9 +23,8 @@ interface NumberActions {
 
 export function useNumberActions(number: string, caller: ResolvedCaller | null): NumberActions {
   const { t } = useTranslation();
-  const { clipboard, externalApps } = useServices().device;
-  const { showToast } = useToast();
-  const runAction = useRunAction();
+  const composeMessage = useComposeMessage();
+  const copyText = useCopyText();
   const placeCall = usePlaceCall();
   const addToContacts = useAddToContacts();
   const openCaller = useOpenCaller();
@@ -34,22 +32,13 @@ export function useNumberActions(number: string, caller: ResolvedCaller | null):
   const { canBlock, isBlocked, toggleBlocked } = useNumberBlocking([partyNumber]);
   const blockLabel = t(isBlocked ? 'recents.blocking.unblock' : 'recents.blocking.block');
 
-  function composeMessage(): void {
-    void runAction(
-      'compose message',
-      () => externalApps.composeMessage(partyNumber),
-      t('common.errors.noMessagingApp'),
-    );
-  }
-
-  async function copyNumber(): Promise<void> {
-    const isCopied = await runAction('copy number', () => clipboard.setText(partyNumber));
-    if (isCopied) showToast({ message: t('common.copied') });
-  }
-
   return {
     call: { icon: 'call', label: t('common.call'), onPress: () => placeCall(number) },
-    message: { icon: 'chatbubble-outline', label: t('common.message'), onPress: composeMessage },
+    message: {
+      icon: 'chatbubble-outline',
+      label: t('common.message'),
+      onPress: () => composeMessage(partyNumber),
+    },
     contact: caller
       ? {
           icon: 'person-outline',
@@ -61,7 +50,11 @@ export function useNumberActions(number: string, caller: ResolvedCaller | null):
           label: t('recents.actions.addToContacts'),
           onPress: () => addToContacts(partyNumber),
         },
-    copy: { icon: 'copy-outline', label: t('recents.actions.copy'), onPress: copyNumber },
+    copy: {
+      icon: 'copy-outline',
+      label: t('recents.actions.copy'),
+      onPress: () => copyText(partyNumber),
+    },
     block: canBlock
       ? { icon: 'hand-left-outline', label: blockLabel, onPress: toggleBlocked }
       : null,

@@ -9,6 +9,7 @@ import { Gutter } from '@/components/ui/gutter';
 import { PressableBase } from '@/components/ui/pressable-base';
 import { Row } from '@/components/ui/row';
 import { RADII, SPACING } from '@/config/theme';
+import { useCallKeyTarget } from '@/hooks/recents/use-call-key-target';
 import { useLoggedParty } from '@/hooks/recents/use-logged-party';
 import { useOpenCaller } from '@/hooks/recents/use-open-caller';
 import { useLanguage } from '@/hooks/use-language';
@@ -40,6 +41,7 @@ export function CallGroupRow({
   const openCaller = useOpenCaller();
   const [call] = group.calls;
   const { title, number } = useLoggedParty(call);
+  const focusHandlers = useCallKeyTarget(number);
 
   const count = group.calls.length;
   const isMissed = call.direction === 'missed';
@@ -58,6 +60,7 @@ export function CallGroupRow({
     <Gutter gap={SPACING.sm} style={styles.line}>
       {/* A D-pad can neither swipe nor long-press, so the avatar also opens the options. */}
       <PressableBase
+        {...focusHandlers}
         aria-label={t('recents.actions.showOptions', { name: title })}
         feedback="dim"
         onPress={createPressHandler(onShowOptions)}
@@ -66,6 +69,7 @@ export function CallGroupRow({
         <CallerAvatar caller={call.caller} hasSourceMarker />
       </PressableBase>
       <Row
+        {...focusHandlers}
         size="recents"
         title={count > 1 ? `${title} (${count})` : title}
         titleProps={{ color: isMissed ? 'danger' : 'text', numberOfLines: 2 }}
