@@ -11,6 +11,7 @@ const CORRUPT_DATABASE_MESSAGE = new RegExp(
     'vtable constructor failed',
     'invalid fts5 file format',
     'fts5: corrupt',
+    'fts5: missing row',
   ].join('|'),
 );
 

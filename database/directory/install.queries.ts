@@ -21,7 +21,8 @@ export async function deleteListings(
 /** Not a temporary table, which SQLite keeps in memory on Android. */
 export async function createStagingTable(connection: SqliteConnection): Promise<void> {
   await connection.executeScript(`CREATE TABLE staged_listing (
-    sort_key, id, phone_digits, numeric_words, is_emergency, business_type, numbers, record, tokens
+    sort_key, id, phone_digits, numeric_words, is_emergency, business_type, numbers, record, tokens,
+    UNIQUE (id)
   )`);
 }
 

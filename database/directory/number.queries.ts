@@ -51,15 +51,22 @@ export async function selectListedNumbers(
 }
 
 /** Returns the first `pageSize` rows after `previousKey`, and every other row with their keys. */
-export function selectListedNumberPage(
+export async function selectListedNumberPage(
   connection: SqliteConnection,
   previousKey: string,
   pageSize: number,
 ): Promise<ListedNumber[]> {
-  return selectNumbers(
+  const page = await selectNumbers(
     connection,
     `match_key > ?1 AND match_key <= (SELECT max(match_key) FROM (
       SELECT match_key FROM listing_number WHERE match_key > ?1 ORDER BY match_key LIMIT ?2))`,
     [previousKey, pageSize],
   );
+  // SQLite trusts the order of a damaged index, and paging through one would never end.
+  const isOrdered = page.every(
+    ({ matchKey }, index) =>
+      matchKey > previousKey && matchKey >= (page[index - 1]?.matchKey ?? ''),
+  );
+  if (!isOrdered) throw new CorruptValueError('listing_number is not in match_key order');
+  return page;
 }

@@ -3,10 +3,12 @@ export class CorruptValueError extends Error {
   override readonly name = 'CorruptValueError';
 }
 
-export function parseStoredJson<Value>(json: string): Value {
+export function parseStoredJson<Value extends object>(json: string): Value {
   try {
-    return JSON.parse(json);
+    const value: unknown = JSON.parse(json);
+    if (typeof value !== 'object' || value === null) throw new TypeError('expected an object');
+    return value as Value;
   } catch (cause) {
-    throw new CorruptValueError('a stored value is not valid JSON', { cause });
+    throw new CorruptValueError('a stored value is not a JSON object or array', { cause });
   }
 }

@@ -1,5 +1,6 @@
 import { cpSync, readFileSync, writeFileSync } from 'node:fs';
 
+import { selectListedNumberPage } from '@/database/directory/number.queries';
 import { createListing, createListings, createTestDirectory } from '@/dev/testing/test-directory';
 
 const PAGE_BYTES = 4096;
@@ -62,6 +63,28 @@ test('reads that find the same damage share one reset', async () => {
   ]);
 
   expect(directory.store.getState().revision).toBe(1);
+});
+
+test('an index entry without a row does not block the next install', async () => {
+  const { installListings, searchIds } = await startWithDamage((bytes) => {
+    const idOffset = bytes.indexOf('Cohen 0105[');
+    return bytes.fill('X', idOffset, idOffset + 1);
+  });
+
+  await installListings([createListing({ id: 'Cohen 0105' })]);
+
+  expect(await searchIds('cohen')).toEqual(['Cohen 0105']);
+});
+
+test('numbers that are out of order reset the database when they are paged', async () => {
+  const { directory } = await startWithDamage((bytes) => {
+    const keyOffset = bytes.indexOf('8455550305+1');
+    return bytes.fill('0', keyOffset, keyOffset + 1);
+  });
+
+  await directory.database.runRead((connection) => selectListedNumberPage(connection, '', 500));
+
+  expect(directory.store.getState().wasReset).toBe(true);
 });
 
 test('an error that is not corruption keeps the listings', async () => {

@@ -5,7 +5,11 @@ import { UnknownSchemaError } from '@/database/migrate';
 import type { TaskRunner } from '@/database/open-database';
 import type { Sqlite } from '@/types/sqlite.types';
 import { reportError } from '@/utils/report-error';
-import { isCorruptDatabaseError, isDiskFullError } from '@/utils/storage-errors';
+import {
+  isCorruptDatabaseError,
+  isDiskFullError,
+  isUniqueConstraintError,
+} from '@/utils/storage-errors';
 
 import { DirectoryError } from './directory-error';
 
@@ -16,7 +20,9 @@ function isUnreadableDatabaseError(error: unknown): boolean {
   return (
     error instanceof CorruptValueError ||
     error instanceof UnknownSchemaError ||
-    isCorruptDatabaseError(error)
+    isCorruptDatabaseError(error) ||
+    // A file's own duplicates are a DirectoryError, so this is an entry left in a damaged index.
+    isUniqueConstraintError(error)
   );
 }
 

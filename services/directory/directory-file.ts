@@ -11,7 +11,7 @@ import { DirectoryError } from './directory-error';
 
 const FORMAT_VERSION = 1;
 /** Large enough for few SQLite calls, and small enough to be indexed without a visible pause. */
-const CHUNK_BYTES = 80 * 1024;
+const CHUNK_BYTES = 64 * 1024;
 const NEWLINE_BYTE = 0x0a;
 const MAX_UTF8_BYTES_PER_CODE_UNIT = 3;
 

@@ -45,7 +45,12 @@ async function stageFile(
     throwIfCancelled(signal);
     const listings = await file.readListings();
     if (listings.length === 0) return;
-    await stageListings(connection, listings.map(indexer.indexListing));
+    try {
+      await stageListings(connection, listings.map(indexer.indexListing));
+    } catch (cause) {
+      if (!isUniqueConstraintError(cause)) throw cause;
+      throw new DirectoryError('malformedFile', 'two listings have the same id', { cause });
+    }
     stagedCount += listings.length;
     onProgress?.(stagedCount / file.header.listingCount);
   }
@@ -57,12 +62,7 @@ async function replaceListings(
   { vocabulary }: ListingIndexer,
 ): Promise<void> {
   await deleteListings(connection, communityIndex);
-  try {
-    await insertStagedListings(connection, communityIndex);
-  } catch (cause) {
-    if (!isUniqueConstraintError(cause)) throw cause;
-    throw new DirectoryError('malformedFile', 'two listings have the same id', { cause });
-  }
+  await insertStagedListings(connection, communityIndex);
   await insertVocabulary(connection, communityIndex, vocabulary);
   await deleteUnusedWords(connection);
 }

@@ -35,6 +35,7 @@ test.each([
   ['the middle of a word', 'nenw', 'Tannenwald'],
   ['a Hebrew word after the conjunction', 'מלכה', 'משה ומלכה'],
   ['a Hebrew word after the conjunction, from Latin', 'Malka', 'משה ומלכה'],
+  ['a final consonant that can be voiceless, in Hebrew', 'Goldberg', 'גולדברג'],
   ['one word, from two', 'Ben David', 'Bendavid'],
   ['two words, from one', 'Bendavid', 'Ben David'],
   ['two Hebrew words, from one Latin word', 'Bendavid', 'בן דוד'],

@@ -1,6 +1,6 @@
 import { containsHebrew } from '@/utils/script';
 
-import { CLASS_BY_CONSONANT, NO_VOWEL, UNWRITTEN_VOWEL, type CostTable } from './sounds';
+import { getConsonantClass, NO_VOWEL, UNWRITTEN_VOWEL, type CostTable } from './sounds';
 import { SPELLING_RULES } from './spelling-rules';
 
 /** One way to pronounce a word, in the symbols of `sounds.ts`. */
@@ -8,7 +8,7 @@ export interface Reading {
   consonants: string[];
   /** The vowels before each consonant, then those after the last one. */
   vowelGroups: string[];
-  /** The consonants' classes, after an `A` if a vowel comes first. Similar readings share it. */
+  /** The consonants' classes, after an `a` if a vowel comes first. Similar readings share it. */
   key: string;
   cost: number;
 }
@@ -49,10 +49,10 @@ function toReading({ symbols, cost }: Transcription, isHebrew: boolean): Reading
   const reading: Reading = { consonants: [], vowelGroups: [], key: '', cost };
   let vowels = '';
   for (const symbol of symbols) {
-    const consonantClass = CLASS_BY_CONSONANT.get(symbol);
+    const consonantClass = getConsonantClass(symbol);
     if (!consonantClass) {
       vowels += symbol;
-      reading.key ||= 'A';
+      reading.key ||= 'a';
       continue;
     }
     // Latin spelling doubles consonants, and Hebrew spelling omits the vowels between them.

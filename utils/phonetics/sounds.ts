@@ -39,36 +39,28 @@ const SOUNDS_BY_SYMBOL: Record<string, CostTable> = {
 
 /** Exchanges of dialect and transliteration, each in both directions. */
 const EXCHANGE_COSTS: CostTable = {
-  ...{ ou: 0.2, ao: 0.3, ei: 0.3, ae: 0.35, iu: 0.4, au: 0.5, eo: 0.6, eu: 0.7, io: 0.9, ai: 1.1 },
+  ...{ ou: 0.2, ao: 0.3, ei: 0.3, ae: 0.35, iu: 0.4, au: 0.5, eo: 0.6, eu: 0.7, io: 1.3, ai: 1.8 },
   ...{ _e: 0.55, _i: 0.65, _a: 0.8, _o: 0.8, _u: 0.8 },
   ...{ bv: 0.45, fp: 0.6, fv: 0.75, bp: 0.9 },
   ...{ sz: 0.2, cz: 0.3, sš: 0.4, cs: 0.5, cč: 0.2, čš: 0.45, zž: 0.35, šž: 0.6, čž: 0.6 },
-  ...{ hx: 0.15, kx: 0.6, gh: 0.7 },
+  ...{ hx: 0.15, kx: 0.6, gh: 0.7, dt: 0.9 },
 };
 const UNRELATED_COST = 2;
 
-/** Consonants that can be exchanged share a class. */
-const CONSONANTS_BY_CLASS = {
-  P: 'bvpfבפV',
-  K: 'kgxhכ',
-  S: 'szšžcčשזצSZC',
-  T: 'tdD',
-  L: 'l',
-  M: 'm',
-  N: 'n',
-  R: 'r',
-  Y: 'y',
-};
-
-export const CLASS_BY_CONSONANT = new Map(
-  Object.entries(CONSONANTS_BY_CLASS).flatMap(([consonantClass, consonants]) =>
-    Array.from(consonants, (consonant) => [consonant, consonantClass] as const),
-  ),
-);
+/** Consonants that can be exchanged share a class, which is named by its first one. */
+const CONSONANT_CLASSES = ['pbvf', 'kgxh', 'szšžcč', 'td', 'l', 'm', 'n', 'r', 'y'];
 
 function listSounds(symbol: string): [sound: string, cost: number][] {
   return Object.entries(SOUNDS_BY_SYMBOL[symbol] ?? { [symbol]: 0 });
 }
+
+/** Returns null for a vowel. */
+export const getConsonantClass = memoize((symbol) => {
+  const consonants = CONSONANT_CLASSES.find((members) =>
+    listSounds(symbol).some(([sound]) => members.includes(sound)),
+  );
+  return consonants?.charAt(0) ?? null;
+}, Infinity);
 
 function getExchangeCost(first: string, second: string): number {
   if (first === second) return 0;

@@ -32,7 +32,7 @@ const LATIN_RULES: Record<string, SpellingRule[]> = {
     [/ee/y, { i: 0 }],
     [/eau/y, { o: 0 }],
     [/eu/y, { eu: 0, oi: 0 }],
-    [/(?<=[aeiouy].*[^aeiouy])e$/y, { e: 0, '': 0.1 }],
+    [/(?<=[aeiouy].*[^aeiouy])e$/y, { e: 0, '': 0.2 }],
   ],
   f: [[/ff$|f(?=k)/y, { f: 0, v: 0.2 }]],
   g: [
@@ -77,8 +77,8 @@ const LATIN_RULES: Record<string, SpellingRule[]> = {
   t: [
     [/t+h?(?:sch|sh|ch)/y, { č: 0, š: 0.3 }],
     [/t+(?:sz|[sz]+)/y, { c: 0 }],
-    // Ashkenazi Hebrew says s for a tav after a vowel.
-    [/(?<=[aeiou])(?:th|t(?!t))/y, { t: 0, s: 0.35 }],
+    // Ashkenazi Hebrew says s for a tav without a dagesh.
+    [/(?<=[aeioub])(?:th|t(?!t))/y, { t: 0, s: 0.35 }],
     [/t+h?/y, { t: 0 }],
   ],
   u: [[/(?<=[ae])u(?=[ae])|u(?=i)/y, { u: 0, v: 0.3 }]],

@@ -33,6 +33,14 @@ test('a search highlights the words and parts that matched as similar', () => {
   expect(sliceRanges(text, ranges)).toEqual(['Kohn', 'wald']);
 });
 
+test('a similar word is not highlighted inside another word', () => {
+  const text = '4 Stern St';
+
+  const ranges = findSearchHighlights(text, parseSearchQuery('street'), ['st']);
+
+  expect(ranges).toEqual([{ start: 8, end: 10 }]);
+});
+
 test.each([
   ['Dovid Rosenfeld', '7673', ['Rose']],
   ['משה כהן', '524', ['כהן']],

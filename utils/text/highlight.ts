@@ -11,6 +11,11 @@ interface LocatedText {
   ranges: TextRange[];
 }
 
+interface LocatedWord extends LocatedText {
+  /** What precedes the first hyphen or apostrophe. */
+  firstPart: string;
+}
+
 function locateCharacters(text: string): LocatedText {
   const located: LocatedText = { normalizedText: '', ranges: [] };
   let start = 0;
@@ -27,15 +32,15 @@ function locateCharacters(text: string): LocatedText {
 }
 
 /** Returns each compound word from the start of each of its parts, without the joiners. */
-function locateWords(text: string): LocatedText[] {
+function locateWords(text: string): LocatedWord[] {
   const { normalizedText, ranges } = locateCharacters(text);
   return [...normalizedText.matchAll(COMPOUND_WORD)].flatMap(({ 0: compoundWord, index }) => {
     const letterRanges = ranges
       .slice(index, index + compoundWord.length)
       .filter((_, offset) => !WORD_JOINER.test(compoundWord.charAt(offset)));
-    return compoundWord.split(WORD_JOINER).map((_, partIndex, parts) => {
+    return compoundWord.split(WORD_JOINER).map((firstPart, partIndex, parts) => {
       const word = parts.slice(partIndex).join('');
-      return { normalizedText: word, ranges: letterRanges.slice(-word.length) };
+      return { normalizedText: word, firstPart, ranges: letterRanges.slice(-word.length) };
     });
   });
 }
@@ -61,7 +66,7 @@ export function mergeRanges(ranges: readonly TextRange[]): TextRange[] {
 }
 
 /**
- * Returns the starts of the words of `text` that `query` matches, and any occurrence of
+ * Returns the starts of the words of `text` that `query` matches, and the occurrences of
  * `matchedWords`, which a search for similar names supplies.
  */
 export function findSearchHighlights(
@@ -69,17 +74,18 @@ export function findSearchHighlights(
   query: SearchQuery,
   matchedWords: readonly string[] = [],
 ): TextRange[] {
-  const prefixes = getQueryWords(query);
-  return mergeRanges(
-    locateWords(text).flatMap((word) => [
-      ...prefixes
-        .filter((prefix) => word.normalizedText.startsWith(prefix))
-        .flatMap((prefix) => getRanges(word, 0, prefix.length)),
-      ...matchedWords.flatMap((matchedWord) =>
-        getRanges(word, word.normalizedText.indexOf(matchedWord), matchedWord.length),
-      ),
-    ]),
-  );
+  const queryWords = getQueryWords(query);
+  const findInWord = (word: LocatedWord): TextRange[] => [
+    ...queryWords.flatMap((queryWord) => {
+      const index = word.normalizedText.indexOf(queryWord);
+      const isMatch = index === 0 || (index > 0 && matchedWords.includes(queryWord));
+      return isMatch ? getRanges(word, index, queryWord.length) : [];
+    }),
+    ...[word.normalizedText, word.firstPart]
+      .filter((wholeWord) => matchedWords.includes(wholeWord))
+      .flatMap((wholeWord) => getRanges(word, 0, wholeWord.length)),
+  ];
+  return mergeRanges(locateWords(text).flatMap(findInWord));
 }
 
 /** Returns the start of the first word of `name` that `digits` spell, or no range. */
