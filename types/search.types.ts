@@ -30,8 +30,7 @@ export interface SearchResults extends FurtherMatches {
 
 export type SearchGroup = 'contacts' | 'directory' | 'similar';
 
-export type SearchListItem = { key: string } & (
+export type SearchListItem =
   | { type: 'header'; group: SearchGroup; resultCount: number; isPartial: boolean }
   | { type: 'contact'; contact: Contact; isLast: boolean }
-  | { type: 'listing'; listing: Listing; matchedWords?: string[]; isLast: boolean }
-);
+  | { type: 'listing'; listing: Listing; matchedWords?: string[]; isLast: boolean };

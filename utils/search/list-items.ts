@@ -7,13 +7,12 @@ function addHeader(
   isPartial = false,
 ): SearchListItem[] {
   if (rows.length === 0) return [];
-  return [{ type: 'header', key: group, group, resultCount: rows.length, isPartial }, ...rows];
+  return [{ type: 'header', group, resultCount: rows.length, isPartial }, ...rows];
 }
 
 function toListingItems(listings: Listing[], matchedWords?: string[]): SearchListItem[] {
   return listings.map((listing, index) => ({
     type: 'listing',
-    key: `listing:${listing.id}`,
     listing,
     matchedWords,
     isLast: index === listings.length - 1,
@@ -24,7 +23,6 @@ function toListingItems(listings: Listing[], matchedWords?: string[]): SearchLis
 export function toSearchListItems({ exact, similar }: SearchResults): SearchListItem[] {
   const contactItems = exact.contacts.map<SearchListItem>((contact, index) => ({
     type: 'contact',
-    key: `contact:${contact.id}`,
     contact,
     isLast: index === exact.contacts.length - 1,
   }));

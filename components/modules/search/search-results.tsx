@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useMemo, useRef, type ReactNode } from 'react';
+import { useCallback, useEffect, useMemo, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
 
@@ -8,7 +8,7 @@ import { Gutter } from '@/components/ui/gutter';
 import { SkeletonRows } from '@/components/ui/skeleton-rows';
 import { useKeyboardHeight } from '@/components/ui/use-keyboard-height';
 import { MAX_SEARCH_RESULTS } from '@/config/directory-limits';
-import { SPACING } from '@/config/theme';
+import { SIZES, SPACING } from '@/config/theme';
 import type { SearchFilters } from '@/hooks/search/use-search-filters';
 import { useSearchResults } from '@/hooks/search/use-search-results';
 import type { SearchListItem } from '@/types/search.types';
@@ -21,6 +21,11 @@ import { ResultListItem } from './result-list-item';
 import { SearchFailure } from './search-failure';
 import { SearchHints } from './search-hints';
 import { SuggestionCard } from './suggestion-card';
+
+/** Contacts and listings share one row component, so either can reuse the other's views. */
+function getItemType(item: SearchListItem): string {
+  return item.type === 'header' ? 'header' : 'row';
+}
 
 interface SearchResultsProps {
   filters: SearchFilters;
@@ -48,6 +53,11 @@ export function SearchResults({
   const text = results?.text ?? '';
   const query = useMemo(() => parseSearchQuery(text), [text]);
 
+  const renderItem = useCallback(
+    ({ item }: { item: SearchListItem }) => <ResultListItem item={item} query={query} />,
+    [query],
+  );
+
   useEffect(() => listRef.current?.scrollToTop({ animated: false }), [request]);
 
   const hasItems = items.length > 0;
@@ -64,10 +74,11 @@ export function SearchResults({
   return (
     <FlashList
       ref={listRef}
+      // Each key press replaces every row, so rows are keyed by index and few are drawn ahead.
       data={items}
-      keyExtractor={(item) => item.key}
-      getItemType={(item) => item.type}
-      renderItem={({ item }) => <ResultListItem item={item} query={query} />}
+      drawDistance={2 * SIZES.row.standard}
+      getItemType={getItemType}
+      renderItem={renderItem}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
       onScrollBeginDrag={Keyboard.dismiss}
