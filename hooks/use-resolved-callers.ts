@@ -1,8 +1,9 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useCallback, useMemo } from 'react';
 import { useStore } from 'zustand';
 
 import type { CallerQuery, ResolvedCaller } from '@/types/caller-id.types';
 
+import { useQuery } from './use-query';
 import { useServices } from './use-services';
 
 function getQueryKey({ number, region }: CallerQuery): string {
@@ -18,20 +19,11 @@ export function useResolvedCallers(
 ): (ResolvedCaller | null | undefined)[] {
   const { callerId } = useServices();
   const revision = useStore(callerId.store, (state) => state.revision);
-  const [callersByKey, setCallersByKey] = useState<Map<string, ResolvedCaller | null>>();
-
-  useEffect(() => {
-    let isCurrent = true;
-    void callerId.resolveNumbers(queries).then((callers) => {
-      if (!isCurrent) return;
-      setCallersByKey(
-        new Map(queries.map((query, index) => [getQueryKey(query), callers[index] ?? null])),
-      );
-    });
-    return () => {
-      isCurrent = false;
-    };
-  }, [callerId, queries, revision]);
+  const resolveCallers = useCallback(async () => {
+    const callers = await callerId.resolveNumbers(queries);
+    return new Map(queries.map((query, index) => [getQueryKey(query), callers[index]]));
+  }, [callerId, queries]);
+  const callersByKey = useQuery('resolve callers', resolveCallers, revision).data;
 
   return useMemo(
     () => queries.map((query) => callersByKey?.get(getQueryKey(query))),

@@ -1,7 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { addNumberSources, type NumberSources } from './number-sources';
-import { pressControl } from './press-control';
 import { renderApp } from './render-app';
 import type { TestApp, TestAppOptions } from './test-app';
 
@@ -14,6 +13,10 @@ export async function longPressControl(name: string): Promise<void> {
   await act(async () => fireEvent(control, 'longPress'));
 }
 
+/** Finds each key by its label, because a role query also matches a field that shows the digit. */
 export async function typeKeys(keys: string): Promise<void> {
-  for (const key of keys) await pressControl(key);
+  for (const key of keys) {
+    const control = await screen.findByLabelText(key);
+    await act(async () => fireEvent.press(control));
+  }
 }

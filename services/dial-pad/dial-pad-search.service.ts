@@ -75,7 +75,11 @@ export function createDialPadSearchService({
       preferences.store.getState().callerIdOrder === 'contactFirst'
         ? [...contactMatches, ...listingMatches, ...recentMatches]
         : [...listingMatches, ...contactMatches, ...recentMatches];
-    const matches = removeDuplicateNumbers(candidates, regions.getMatchNumbers);
+    const matches = removeDuplicateNumbers(
+      candidates,
+      regions.getHomeRegion(),
+      regions.getMatchNumbers,
+    );
 
     const groupBySource = (matchedBy: DialPadMatch['matchedBy']): DialPadMatch[][] =>
       SOURCE_ORDER.map((source) =>

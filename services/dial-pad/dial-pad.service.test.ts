@@ -84,3 +84,9 @@ test('refuses a number above the length limit and keeps the field', async () => 
   expect(dialPad.enterNumber('5'.repeat(MAX_DIAL_STRING_LENGTH))).toBe('tooLong');
   expect(getField()).toBe('12');
 });
+
+test('refuses a long pasted text without searching it', async () => {
+  const { dialPad } = await createDialPad('');
+
+  expect(dialPad.enterNumber('*'.repeat(1_000_000))).toBe('tooLong');
+});

@@ -11,6 +11,7 @@ import { runDetached } from '@/utils/report-error';
 
 /** Enough for a calling card: an access number, a PIN and a foreign number, with pauses. */
 export const MAX_DIAL_STRING_LENGTH = 100;
+const MAX_PASTED_TEXT_LENGTH = 2000;
 
 export interface DialPadState {
   dialString: string;
@@ -71,6 +72,7 @@ export function createDialPadService({
   }
 
   function enterNumber(text: string): EntryResult {
+    if (text.length > MAX_PASTED_TEXT_LENGTH) return 'tooLong';
     const dialString = toDialString(text, regions.getHomeRegion());
     return dialString ? appendText(dialString) : 'noNumber';
   }

@@ -1,7 +1,14 @@
 import type { DialPadMatch } from '@/types/dial-pad.types';
+import { toInternationalForm } from '@/utils/phone/digit-forms';
 import { getSubscriberSuffix, toPartyNumber } from '@/utils/phone/match-number';
 
 type GetMatchNumbers = (number: string) => string[];
+
+interface Candidate {
+  match: DialPadMatch;
+  /** Equal for the usual spellings of one number, which then need no parsing. */
+  plainNumber: string;
+}
 
 /** Two accounts often hold a copy of one contact, so contacts are compared by name. */
 function getOwnerKey({ caller, key }: DialPadMatch): string | null {
@@ -15,24 +22,30 @@ function getOwnerKey({ caller, key }: DialPadMatch): string | null {
  */
 export function removeDuplicateNumbers(
   matches: readonly DialPadMatch[],
+  homeRegion: string | null,
   getMatchNumbers: GetMatchNumbers,
 ): DialPadMatch[] {
-  const keptMatchesBySuffix = new Map<string, DialPadMatch[]>();
+  const keptCandidatesBySuffix = new Map<string, Candidate[]>();
 
-  function isDuplicate(match: DialPadMatch, keptMatch: DialPadMatch): boolean {
-    if (match.source === keptMatch.source && getOwnerKey(match) !== getOwnerKey(keptMatch)) {
+  function isDuplicate({ match, plainNumber }: Candidate, kept: Candidate): boolean {
+    if (match.source === kept.match.source && getOwnerKey(match) !== getOwnerKey(kept.match)) {
       return false;
     }
-    if (match.number === keptMatch.number) return true;
-    const keptNumbers = getMatchNumbers(keptMatch.number);
+    if (plainNumber === kept.plainNumber) return true;
+    const keptNumbers = getMatchNumbers(kept.match.number);
     return getMatchNumbers(match.number).some((matchNumber) => keptNumbers.includes(matchNumber));
   }
 
   return matches.filter((match) => {
-    const suffix = getSubscriberSuffix(toPartyNumber(match.number) ?? match.number);
-    const keptMatches = keptMatchesBySuffix.get(suffix) ?? [];
-    if (keptMatches.some((keptMatch) => isDuplicate(match, keptMatch))) return false;
-    keptMatchesBySuffix.set(suffix, [...keptMatches, match]);
+    const plainNumber = toInternationalForm(
+      toPartyNumber(match.number) ?? match.number,
+      homeRegion,
+    );
+    const candidate = { match, plainNumber };
+    const suffix = getSubscriberSuffix(plainNumber);
+    const keptCandidates = keptCandidatesBySuffix.get(suffix) ?? [];
+    if (keptCandidates.some((kept) => isDuplicate(candidate, kept))) return false;
+    keptCandidatesBySuffix.set(suffix, [...keptCandidates, candidate]);
     return true;
   });
 }

@@ -2,20 +2,25 @@ import {
   getCountries,
   getCountryCallingCode,
   getExampleNumber,
-  isSupportedCountry,
   type CountryCode,
 } from 'libphonenumber-js/max';
 import exampleNumbers from 'libphonenumber-js/mobile/examples';
 
 const CALLING_CODE_LENGTHS = [1, 2, 3];
 
-const countryByCallingCode = new Map<string, CountryCode>(
-  getCountries().map((country) => [getCountryCallingCode(country), country]),
-);
+// Each call of getCountryCallingCode builds and validates a metadata object.
+const callingCodeByCountry = new Map<string | null, string>();
+const countryByCallingCode = new Map<string, CountryCode>();
+for (const country of getCountries()) {
+  const callingCode = getCountryCallingCode(country);
+  callingCodeByCountry.set(country, callingCode);
+  countryByCallingCode.set(callingCode, country);
+}
+
 const trunkZeroByCallingCode = new Map<string, boolean>();
 
 export function getRegionCallingCode(region: string | null): string | null {
-  return region && isSupportedCountry(region) ? getCountryCallingCode(region) : null;
+  return callingCodeByCountry.get(region) ?? null;
 }
 
 /** Returns null unless `number` starts with `+` and a country's calling code. Does not parse. */

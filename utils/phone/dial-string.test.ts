@@ -18,6 +18,10 @@ test.each(['718-555-0160 ext. 12', '718-555-0160 x12', '718-555-0160, Extension 
   },
 );
 
+test('skips a house number before the phone number', () => {
+  expect(toDialString('18 Alder Lane, (845) 555-0142')).toBe('8455550142');
+});
+
 test('converts the letters of a vanity number', () => {
   expect(toDialString('1-800-JKL-0177')).toBe('18005550177');
 });

@@ -13,7 +13,8 @@ const EXTENSION_WORD = /(\d)[\s,;(]*(?:extension|ext|x|שלוחה|של['׳])[\s.
 /** Capitals attached to an area code, as in 1-800-FLOWERS. Other letters end the number. */
 const VANITY_NUMBER = /^[+(]?(?:1[-. ]?)?\(?\d{3}\)?[-. ]?(?=[\dA-Z.-]{0,7}[A-Z])[\dA-Z.-]{7,}$/;
 const KEYPAD_DIGITS_BY_LETTER = '22233344455566677778889999';
-const FIRST_NUMBER = /[+*#][\s(+*#]*\d[^a-z\u05d0-\u05ea\n]*|\d[^a-z\u05d0-\u05ea\n]*/i;
+const NUMBER_TEXT = /[+*#][\s(+*#]*\d[^a-z\u05d0-\u05ea\n]*|\d[^a-z\u05d0-\u05ea\n]*/gi;
+const MIN_FULL_NUMBER_LENGTH = 7;
 
 function decodePercentEscapes(text: string): string {
   // decodeURIComponent throws on a malformed escape; every dialable character is ASCII.
@@ -35,6 +36,15 @@ function convertVanityLetters(text: string): string {
   if (!VANITY_NUMBER.test(text)) return text;
   return text.replace(/[A-Z]/g, (letter) =>
     KEYPAD_DIGITS_BY_LETTER.charAt(letter.charCodeAt(0) - 'A'.charCodeAt(0)),
+  );
+}
+
+/** Prefers a full number to an earlier short one, such as a house number. */
+function findNumberText(text: string): string | undefined {
+  const candidates: string[] = text.match(NUMBER_TEXT) ?? [];
+  return (
+    candidates.find((candidate) => extractDigits(candidate).length >= MIN_FULL_NUMBER_LENGTH) ??
+    candidates[0]
   );
 }
 
@@ -67,12 +77,12 @@ export function toDialString(input: string, region: string | null = null): strin
   if (WITHHELD_PLACEHOLDER.test(cleanInput)) return null;
 
   const text = /^tel:\S/i.test(cleanInput) ? readTelUri(cleanInput) : cleanInput;
-  const numberText = FIRST_NUMBER.exec(
+  const numberText = findNumberText(
     convertVanityLetters(text).replace(EXTENSION_WORD, `$1${PAUSE_CHARACTER}`),
   );
   if (!numberText) return null;
 
-  const { number, postDial } = splitPostDial(numberText[0].replace(/[^\d+*#,;]/g, ''));
+  const { number, postDial } = splitPostDial(numberText.replace(/[^\d+*#,;]/g, ''));
   return repairNumber(number, region) + postDial.replace(/[,;]+$/, '');
 }
 

@@ -12,16 +12,17 @@ export function getE164DigitForms(e164: string): string[] {
   return [digits, `0${foldE164(e164).slice(1 + callingCode.length)}`];
 }
 
-/**
- * The digit strings in which typed digits may appear, for a result of `toPartyNumber`.
- * A number with the shape of a national number of `region` also gets its international form.
- */
+/** Adds the calling code to a `partyNumber` with the shape of a national number of `region`. */
+export function toInternationalForm(partyNumber: string, region: string | null): string {
+  const callingCode = getRegionCallingCode(region);
+  if (!callingCode) return partyNumber;
+  const nationalPattern = hasTrunkZero(callingCode) ? /^0([1-9]\d{6,})$/ : /^([2-9]\d{7,9})$/;
+  return partyNumber.replace(nationalPattern, `+${callingCode}$1`);
+}
+
+/** The digit strings in which typed digits may appear, for a result of `toPartyNumber`. */
 export function getDigitForms(partyNumber: string, region: string | null): string[] {
   if (partyNumber.startsWith('+')) return getE164DigitForms(partyNumber);
-  const digits = extractDigits(partyNumber);
-  const callingCode = getRegionCallingCode(region);
-  if (!callingCode) return [digits];
-  const nationalPattern = hasTrunkZero(callingCode) ? /^0([1-9]\d{6,})$/ : /^([2-9]\d{7,9})$/;
-  const nationalNumber = nationalPattern.exec(digits)?.[1];
-  return nationalNumber ? [digits, callingCode + nationalNumber] : [digits];
+  const forms = new Set([partyNumber, toInternationalForm(partyNumber, region)]);
+  return [...forms].map(extractDigits);
 }
