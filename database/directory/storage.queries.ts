@@ -5,11 +5,13 @@ import type { SqliteConnection } from '@/types/sqlite.types';
 /**
  * Returns free pages and the write-ahead log to the file system. Must run outside a transaction.
  * It does not wait for a read in progress: a later write then truncates the log.
+ * The first checkpoint makes room for the pages that the vacuum moves.
  */
 export async function releaseFreeSpace(connection: SqliteConnection): Promise<void> {
   await connection.executeScript(`
-    PRAGMA incremental_vacuum;
     PRAGMA busy_timeout = 0;
+    PRAGMA wal_checkpoint(TRUNCATE);
+    PRAGMA incremental_vacuum;
     PRAGMA wal_checkpoint(TRUNCATE);
     PRAGMA busy_timeout = ${BUSY_TIMEOUT_MS}`);
 }

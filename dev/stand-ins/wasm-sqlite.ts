@@ -41,14 +41,16 @@ function createConnection(
     await saveBytes(sqlite3.capi.sqlite3_js_db_export(database));
   }
 
-  async function runStatement(sql: string, parameters?: readonly SqlValue[]): Promise<void> {
-    database.exec({ sql, bind: toBinding(parameters) });
-    await saveCommittedChanges();
-  }
-
   return {
-    executeScript: runStatement,
-    runStatement,
+    async executeScript(sql) {
+      // Database.exec steps each statement once, and PRAGMA incremental_vacuum frees a page a step.
+      database.checkRc(sqlite3.capi.sqlite3_exec(database, sql, 0, 0, 0));
+      await saveCommittedChanges();
+    },
+    async runStatement(sql, parameters) {
+      database.exec({ sql, bind: toBinding(parameters) });
+      await saveCommittedChanges();
+    },
     selectRows: async <Row>(sql: string, parameters?: readonly SqlValue[]) =>
       database.selectObjects(sql, toBinding(parameters)) as Row[],
     isInTransaction: async () => isInTransaction(),

@@ -1,3 +1,5 @@
+import { CodedError } from '@/utils/coded-error';
+
 export type DirectoryErrorCode =
   | 'malformedFile'
   | 'truncatedFile'
@@ -9,12 +11,6 @@ export type DirectoryErrorCode =
   | 'cancelled'
   | 'queryTooLong';
 
-export class DirectoryError extends Error {
+export class DirectoryError extends CodedError<DirectoryErrorCode> {
   override readonly name = 'DirectoryError';
-  readonly code: DirectoryErrorCode;
-
-  constructor(code: DirectoryErrorCode, message: string, options?: ErrorOptions) {
-    super(message, options);
-    this.code = code;
-  }
 }
