@@ -1,8 +1,10 @@
 import { NavigationContainerRefContext } from '@react-navigation/native';
 import { useContext, useEffect, useEffectEvent, useRef } from 'react';
 
+import { usePlaceCall } from '@/hooks/use-place-call';
 import { usePreference } from '@/hooks/use-preference';
 import { useServices } from '@/hooks/use-services';
+import { focusedNumberStore } from '@/store/focused-number.store';
 import type { HardwareKeyEvent } from '@/types/telecom.types';
 
 import { useDialPadKeys } from './use-dial-pad-keys';
@@ -19,6 +21,7 @@ export function useHardwareKeys(): void {
   const { telecom } = useServices().device;
   const isOnboardingComplete = usePreference('isOnboardingComplete');
   const keys = useDialPadKeys();
+  const placeCall = usePlaceCall();
   const letterSequence = useRef({ text: '', lastKeyAtMs: 0 });
   // A change of tab shows in the current route only after the next render.
   const isDialPadOpening = useRef(false);
@@ -44,8 +47,16 @@ export function useHardwareKeys(): void {
     navigation?.navigate('Tabs', { screen: 'Search', params: { text } }, { pop: true });
   }
 
+  function getFocusedRecentNumber(): string | null {
+    const isRecentsOpen = navigation?.getCurrentRoute()?.name === 'Recents' && !isDialPadOpen();
+    return isRecentsOpen ? focusedNumberStore.getState().number : null;
+  }
+
   function handlePress(event: HardwareKeyEvent): void {
-    if (event.type === 'letter') {
+    const focusedNumber = getFocusedRecentNumber();
+    if (event.type === 'call' && focusedNumber) {
+      placeCall(focusedNumber);
+    } else if (event.type === 'letter') {
       if (isOnboardingComplete) openSearch(event.character);
     } else if (event.type === 'backspace') {
       if (isDialPadOpen()) keys.pressBackspace();

@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { useAddToContacts } from '@/hooks/use-add-to-contacts';
+import { useComposeMessage } from '@/hooks/use-compose-message';
+import { useCopyText } from '@/hooks/use-copy-text';
 import { useRunAction } from '@/hooks/use-run-action';
 import { useServices } from '@/hooks/use-services';
 import { useToast } from '@/hooks/use-toast';
@@ -16,16 +18,12 @@ export function useEditOptions(dialString: string): NumberOption[] {
   const { t } = useTranslation();
   const { dialPad, device } = useServices();
   const { showToast } = useToast();
+  const copyText = useCopyText();
   const runAction = useRunAction();
 
   async function pasteNumber(): Promise<void> {
     const result = dialPad.enterNumber(await device.clipboard.getText());
     if (result !== 'entered') showToast({ message: t(`dialPad.errors.${result}`), tone: 'error' });
-  }
-
-  async function copyNumber(): Promise<void> {
-    await device.clipboard.setText(dialString);
-    showToast({ message: t('common.copied') });
   }
 
   const pasteOption: NumberOption = {
@@ -39,7 +37,7 @@ export function useEditOptions(dialString: string): NumberOption[] {
     {
       label: t('dialPad.options.copy'),
       icon: 'copy-outline',
-      onPress: () => void runAction('copy number', copyNumber),
+      onPress: () => copyText(dialString),
     },
     {
       label: t('dialPad.options.pause'),
@@ -59,9 +57,8 @@ export function useEditOptions(dialString: string): NumberOption[] {
 /** Add to contacts and send a message. Empty unless `dialString` is someone's number. */
 export function usePartyOptions(dialString: string): NumberOption[] {
   const { t } = useTranslation();
-  const { externalApps } = useServices().device;
   const addToContacts = useAddToContacts();
-  const runAction = useRunAction();
+  const composeMessage = useComposeMessage();
   const partyNumber = toPartyNumber(dialString);
   if (!partyNumber) return [];
 
@@ -74,12 +71,7 @@ export function usePartyOptions(dialString: string): NumberOption[] {
     {
       label: t('dialPad.sendMessage'),
       icon: 'chatbubble-outline',
-      onPress: () =>
-        void runAction(
-          'compose message',
-          () => externalApps.composeMessage(partyNumber),
-          t('common.errors.noMessagingApp'),
-        ),
+      onPress: () => composeMessage(partyNumber),
     },
   ];
 }
