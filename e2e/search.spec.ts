@@ -80,3 +80,17 @@ test('a tap outside closes a sheet', async ({ page, openApp }) => {
 
   await expect(page.getByRole('dialog')).toBeHidden();
 });
+
+test('a sheet that is taller than a keypad phone scrolls', async ({ page, openApp }) => {
+  await page.setViewportSize({ width: 320, height: 480 });
+  await openApp();
+  await searchFor(page, '');
+  await page.getByRole('button', { name: 'All types' }).click();
+  const rows = page.getByRole('dialog').getByRole('button');
+  await expect(rows.nth(4)).toBeInViewport();
+  await rows.first().hover();
+
+  await page.mouse.wheel(0, 2000);
+
+  await expect(rows.last()).toBeInViewport({ ratio: 1 });
+});
