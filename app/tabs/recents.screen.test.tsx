@@ -125,6 +125,25 @@ describe('a row', () => {
     expect(phone.telecom.listRequests('call')).toEqual(['+18455550147']);
   });
 
+  test('is called by the hardware Call key while it has the focus', async () => {
+    const { phone } = await openRecents();
+    fireEvent(await screen.findByLabelText(/^Miriam Adler, /), 'focus');
+
+    await runAndSettle(() => phone.telecom.pressHardwareKey('call'));
+
+    expect(phone.telecom.listRequests('call')).toEqual(['+18455550147']);
+  });
+
+  test('is not called by the hardware Call key from another tab', async () => {
+    const { phone } = await openRecents();
+    fireEvent(await screen.findByLabelText(/^Miriam Adler, /), 'focus');
+    await selectTab(/^Notices/);
+
+    await runAndSettle(() => phone.telecom.pressHardwareKey('call'));
+
+    expect(phone.telecom.listRequests('call')).toEqual([]);
+  });
+
   test('cannot call a withheld number', async () => {
     await openRecents([{ number: null, type: 'missed', minutesAgo: 0 }]);
 
