@@ -26,7 +26,6 @@ export const BUTTON_VARIANTS = {
   call: { foreground: 'onCall', background: 'call', feedback: 'dim' },
   callTonal: { foreground: 'success', background: 'successContainer', feedback: 'tint' },
   danger: { foreground: 'onDanger', background: 'dangerButton', feedback: 'dim' },
-  dangerOutline: { foreground: 'danger', border: 'danger', feedback: 'tint' },
 } as const satisfies Record<string, ButtonAppearance>;
 
 export type ButtonVariant = keyof typeof BUTTON_VARIANTS;

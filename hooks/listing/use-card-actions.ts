@@ -1,28 +1,22 @@
 import { useTranslation } from 'react-i18next';
 
-import { useHaptics } from '@/hooks/use-haptics';
 import { useLanguage } from '@/hooks/use-language';
 import { useRunAction } from '@/hooks/use-run-action';
 import { useServices } from '@/hooks/use-services';
-import { useToast } from '@/hooks/use-toast';
 import type { ContactCard } from '@/types/listing-detail.types';
 import { formatShareText } from '@/utils/listing/share-text';
 
 /** Each action shows a toast if no installed app can take it. */
 interface CardActions {
-  sendMessage(dialString: string): void;
   sendEmail(address: string): void;
   openMap(mapUrl: string): void;
   openWebsite(websiteUrl: string): void;
   shareCard(card: ContactCard): void;
-  copyText(text: string): void;
 }
 
 export function useCardActions(): CardActions {
   const { t } = useTranslation();
-  const { clipboard, externalApps } = useServices().device;
-  const { showToast } = useToast();
-  const haptics = useHaptics();
+  const { externalApps } = useServices().device;
   const language = useLanguage();
   const runAction = useRunAction();
 
@@ -31,8 +25,6 @@ export function useCardActions(): CardActions {
   }
 
   return {
-    sendMessage: (dialString) =>
-      openApp(() => externalApps.composeMessage(dialString), t('common.errors.noMessagingApp')),
     sendEmail: (address) =>
       openApp(() => externalApps.composeEmail(address), t('listing.errors.noEmailApp')),
     openMap: (mapUrl) => openApp(() => externalApps.openUrl(mapUrl), t('listing.errors.noMapApp')),
@@ -43,11 +35,5 @@ export function useCardActions(): CardActions {
         () => externalApps.shareText(card.name, formatShareText(card, language)),
         t('listing.errors.noSharingApp'),
       ),
-    copyText: (text) =>
-      void runAction('copy text', async () => {
-        haptics.playEffect('medium');
-        await clipboard.setText(text);
-        showToast({ message: t('common.copied'), tone: 'success' });
-      }),
   };
 }

@@ -2,7 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Row, type RowProps } from '@/components/ui/row';
-import { useCardActions } from '@/hooks/listing/use-card-actions';
+import { useCopyText } from '@/hooks/use-copy-text';
+import { useHaptics } from '@/hooks/use-haptics';
 
 export interface FieldRowProps extends RowProps {
   /** What a long press copies. A row without `onPress` also copies it on a tap. */
@@ -11,8 +12,14 @@ export interface FieldRowProps extends RowProps {
 
 export function FieldRow({ value, onPress, ...props }: FieldRowProps): ReactNode {
   const { t } = useTranslation();
-  const { copyText } = useCardActions();
-  const copyValue = (): void => copyText(value);
+  const copyText = useCopyText();
+  const haptics = useHaptics();
+
+  function copyValue(): void {
+    haptics.playEffect('medium');
+    copyText(value);
+  }
+
   return (
     <Row
       size="detail"

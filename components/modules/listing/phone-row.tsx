@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Badge } from '@/components/ui/badge';
 import { RoundButton } from '@/components/ui/round-button';
-import { useCardActions } from '@/hooks/listing/use-card-actions';
+import { useComposeMessage } from '@/hooks/use-compose-message';
 import { useFormatNumber } from '@/hooks/use-format-number';
 import { usePlaceCall } from '@/hooks/use-place-call';
 import { useTheme } from '@/hooks/use-theme';
@@ -32,7 +32,7 @@ interface PhoneRowProps {
 export function PhoneRow({ phone, isPrimary, hasDivider }: PhoneRowProps): ReactNode {
   const { t } = useTranslation();
   const { isLargeText } = useTheme();
-  const { sendMessage } = useCardActions();
+  const sendMessage = useComposeMessage();
   const placeCall = usePlaceCall();
   const formatNumber = useFormatNumber();
 

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { RoundButton, type RoundButtonProps } from '@/components/ui/round-button';
 import { SIZES, SPACING } from '@/config/theme';
 import { useCardActions } from '@/hooks/listing/use-card-actions';
+import { useComposeMessage } from '@/hooks/use-compose-message';
 import { usePlaceCall } from '@/hooks/use-place-call';
 import type { ContactCard } from '@/types/listing-detail.types';
 import { findMessageNumber } from '@/utils/listing/contact-card';
@@ -33,7 +34,8 @@ function QuickAction({ target, onPress, ...props }: QuickActionProps): ReactNode
 export function QuickActions({ card }: { card: ContactCard }): ReactNode {
   const { t } = useTranslation();
   const placeCall = usePlaceCall();
-  const { sendMessage, openMap, sendEmail, openWebsite } = useCardActions();
+  const sendMessage = useComposeMessage();
+  const { openMap, sendEmail, openWebsite } = useCardActions();
 
   return (
     <View style={styles.actions}>
