@@ -20,6 +20,12 @@ body {
   flex-direction: column;
 }
 
+/* As on Android, a covered screen keeps its layout. A list that measures 0 would mount every row. */
+.activity [style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 /* As on Android: no focus ring after a tap, and text aligned by the layout direction. */
 body :focus {
   outline: none;
