@@ -11,7 +11,7 @@ import type { FieldWord, WordField } from './listing-fields';
 /** Bounds the work of comparing, for the two kinds of candidate that can run into thousands. */
 const MAX_PARTIAL_CANDIDATES = 400;
 /** Few enough to be transcribed without a visible pause. */
-const WORDS_PER_BATCH = 250;
+const WORDS_PER_BATCH = 350;
 
 async function selectUnindexedWords(
   connection: SqliteConnection,
