@@ -1,23 +1,20 @@
 import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
 import { useCallback, useLayoutEffect, useRef, useState, type ReactNode } from 'react';
-import { LayoutAnimation, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Sheet } from '@/components/ui/sheet';
-import { DURATIONS_MS, SPACING } from '@/config/theme';
+import { SPACING } from '@/config/theme';
+import { useClosingRow } from '@/hooks/recents/use-closing-row';
 import { useDeleteCalls } from '@/hooks/recents/use-delete-calls';
 import type { CallGroup, CallLogFilter, RecentsItem } from '@/types/call-log.types';
 
 import { CallOptions } from './call-options';
+import { ClosingGap } from './closing-gap';
 import { DayHeader } from './day-header';
 import { RecentsRow } from './recents-row';
 
 /** In screen heights, so that a fast scroll never reaches the end of the loaded pages. */
 const PRELOAD_DISTANCE = 3;
-const COLLAPSE_ANIMATION = {
-  duration: DURATIONS_MS.rowCollapse,
-  update: { type: 'easeInEaseOut' },
-} as const;
-
 interface RecentsListProps {
   items: RecentsItem[];
   /** A new filter reuses the mounted rows, and scrolls to the top. */
@@ -28,6 +25,7 @@ interface RecentsListProps {
 export function RecentsList({ items, filter, onEndReached }: RecentsListProps): ReactNode {
   const listRef = useRef<FlashListRef<RecentsItem>>(null);
   const [revealedKey, setRevealedKey] = useState<string | null>(null);
+  const { shownItems, closingKey, closeRow } = useClosingRow(items);
   const [selectedGroup, setSelectedGroup] = useState<CallGroup | null>(null);
   const deleteCalls = useDeleteCalls();
 
@@ -38,28 +36,27 @@ export function RecentsList({ items, filter, onEndReached }: RecentsListProps): 
 
   const deleteGroup = useCallback(
     (group: CallGroup) => {
-      listRef.current?.prepareForLayoutAnimationRender();
-      LayoutAnimation.configureNext(COLLAPSE_ANIMATION);
       setRevealedKey(null);
-      deleteCalls(group.calls);
-    },
-    [deleteCalls],
+closeRow(group.key);
+deleteCalls(group.calls);
+},
+[closeRow, deleteCalls],
   );
 
   const renderItem = useCallback<ListRenderItem<RecentsItem>>(
-    ({ item }) =>
-      item.type === 'day' ? (
-        <DayHeader dayStartMs={item.dayStartMs} />
-      ) : (
+    ({ item }) => {
+if (item.type === 'day') return <DayHeader dayStartMs={item.dayStartMs} />;
+if (item.key === closingKey) return <ClosingGap />;
+return (
         <RecentsRow
           group={item}
           isRevealed={item.key === revealedKey}
           onReveal={setRevealedKey}
           onShowOptions={setSelectedGroup}
           onDelete={deleteGroup}
-        />
-      ),
-    [deleteGroup, revealedKey],
+        />);
+},
+    [closingKey, deleteGroup, revealedKey],
   );
 
   function closeSheet(): void {
@@ -70,7 +67,7 @@ export function RecentsList({ items, filter, onEndReached }: RecentsListProps): 
     <>
       <FlashList
         ref={listRef}
-        data={items}
+        data={shownItems}
         renderItem={renderItem}
         keyExtractor={(item) => item.key}
         getItemType={(item) => item.type}
