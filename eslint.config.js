@@ -98,8 +98,8 @@ module.exports = defineConfig([
     ['components', 'hooks'],
     [
       {
-        regex: '^@/(components/(?!ui/)|hooks/(?!use-(theme|direction|haptics)$))',
-        message: 'A primitive may use other primitives, the theme, the direction and haptics only.',
+        regex: '^@/(components/(?!ui/)|hooks/(?!use-(theme|direction|haptics|is-root-in-front)$))',
+        message: 'A primitive may use other primitives and the hooks of UiRoot only.',
       },
     ],
   ),

@@ -91,9 +91,6 @@ export function createAddressBook(): AddressBook {
       for (const address of addresses) await contact.addAddress(address);
       for (const urlAddress of urlAddresses) await contact.addUrlAddress(urlAddress);
     },
-    async openNewContactForm(number) {
-      await DeviceContact.presentCreateForm({ phones: [{ number, label: 'mobile' }] });
-    },
     addChangeListener(listener) {
       const subscription = addContactsChangeListener(listener);
       return () => subscription.remove();

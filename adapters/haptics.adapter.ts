@@ -8,8 +8,9 @@ const FEEDBACK_CONSTANTS: Record<HapticEffect, AndroidHaptics> = {
   light: AndroidHaptics.Virtual_Key,
   medium: AndroidHaptics.Long_Press,
   selection: AndroidHaptics.Clock_Tick,
-  success: AndroidHaptics.Confirm,
-  error: AndroidHaptics.Reject,
+  // Confirm and Reject need Android 11.
+  success: AndroidHaptics.Context_Click,
+  error: AndroidHaptics.Long_Press,
 };
 
 export function createHaptics(): Haptics {

@@ -11,7 +11,7 @@ import { RootNavigator } from './root.navigator';
 export function MainRoot({ services }: Pick<ServicesProviderProps, 'services'>): ReactNode {
   return (
     <ServicesProvider services={services}>
-      <UiRoot haptics={services.device.haptics}>
+      <UiRoot name="main" dependencies={services.device}>
         <OngoingCallFrame>
           <ErrorBoundary>
             <RootNavigator />

@@ -7,16 +7,16 @@ import { useServices } from './use-services';
 /** Returns a function that opens the system's new-contact form. A failure shows a toast. */
 export function useAddToContacts(): (number: string) => void {
   const { t } = useTranslation();
-  const { addressBook } = useServices().device;
+  const { telecom } = useServices().device;
   const runAction = useRunAction();
 
   return useCallback(
     (number) =>
       void runAction(
         'open new contact form',
-        () => addressBook.openNewContactForm(number),
+        () => telecom.openNewContactForm(number),
         t('dialPad.errors.noContactsApp'),
       ),
-    [addressBook, runAction, t],
+    [telecom, runAction, t],
   );
 }

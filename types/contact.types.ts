@@ -46,8 +46,6 @@ export interface AddressBook {
   createContact(contact: NewContact): Promise<string>;
   /** Appends `fields` and replaces nothing. */
   addContactFields(contactId: string, fields: ContactFields): Promise<void>;
-  /** Opens the system's form with `number` filled in. Needs no permission. */
-  openNewContactForm(number: string): Promise<void>;
   /** Requires the permission. One change can call `listener` several times. */
   addChangeListener(listener: () => void): Unsubscribe;
 }

@@ -34,7 +34,7 @@ export function CallRoot({ dependencies }: { dependencies: CallDependencies }): 
   return (
     <CallProvider dependencies={dependencies}>
       <ErrorBoundary renderFallback={(retry) => <FallbackCallScreen onRetry={retry} />}>
-        <UiRoot haptics={dependencies.haptics} palette="call">
+        <UiRoot name="call" dependencies={dependencies}>
           <LinearGradient colors={CALL_GRADIENT} style={styles.background}>
             <CurrentCallScreen />
           </LinearGradient>

@@ -116,7 +116,7 @@ describe('the keys', () => {
 
     await pressControl('Add to contacts');
 
-    expect(phone.addressBook.store.getState().newContactFormNumbers).toEqual(['5550142']);
+    expect(phone.telecom.listRequests('newContactForm')).toEqual(['5550142']);
   });
 });
 

@@ -175,7 +175,7 @@ describe('the sheet of an unknown number', () => {
   test.each([
     ['Call', ({ telecom }) => telecom.listRequests('call')[0]],
     ['Message', ({ externalApps }) => externalApps.store.getState().requests[0].dialString],
-    ['Add to contacts', ({ addressBook }) => addressBook.store.getState().newContactFormNumbers[0]],
+    ['Add to contacts', ({ telecom }) => telecom.listRequests('newContactForm')[0]],
     ['Copy', ({ clipboard }) => clipboard.getText()],
     ['Block', ({ telecom }) => telecom.store.getState().blockedNumbers[0].number],
   ])('%s passes the number to the phone', async (label, getReceivedNumber) => {

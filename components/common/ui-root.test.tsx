@@ -5,14 +5,14 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { Sheet } from '@/components/ui/sheet';
 import { DURATIONS_MS } from '@/config/theme';
-import { createFakeHaptics } from '@/dev/stand-ins/fake-haptics';
+import { createFakePhone } from '@/dev/stand-ins/fake-phone';
 import { useToast } from '@/hooks/use-toast';
 import '@/locales/i18n';
 
 import { UiRoot } from './ui-root';
 
 function Root({ children }) {
-  return <UiRoot haptics={createFakeHaptics()}>{children}</UiRoot>;
+  return <UiRoot name="main" dependencies={createFakePhone()}>{children}</UiRoot>;
 }
 
 function ToastButton({ action }) {

@@ -3,21 +3,18 @@ import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import {
-  MD3DarkTheme,
-  MD3LightTheme,
-  ThemeProvider as PaperThemeProvider,
-} from 'react-native-paper';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { ThemeProvider as PaperThemeProvider, useTheme as usePaperTheme } from 'react-native-paper';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { DirectionView } from '@/components/ui/direction-view';
 import { SheetOverlayContext } from '@/components/ui/sheet';
 import { ThemeProvider } from '@/components/ui/theme-provider';
-import type { PaletteName } from '@/config/theme';
 import { HapticsContext } from '@/hooks/use-haptics';
+import { IsRootInFrontContext, useIsRootInFront, useRootResumption } from '@/hooks/use-is-root-in-front';
 import { useTheme } from '@/hooks/use-theme';
 import { ToastContext, useRootToastStore } from '@/hooks/use-toast';
-import type { Haptics } from '@/types/device.types';
+import type { CallDependencies } from '@/types/dependencies.types';
+import type { RootName } from '@/types/telecom.types';
 
 import { ToastHost } from './toast-host';
 
@@ -26,18 +23,14 @@ const TOAST_HOST = <ToastHost />;
 function ThemedWindow({ children }: { children: ReactNode }): ReactNode {
   const { i18n } = useTranslation();
   const { palette, colors } = useTheme();
+  const isRootInFront = useIsRootInFront();
 
-  const paperTheme = useMemo(() => {
-    const baseTheme = palette === 'light' ? MD3LightTheme : MD3DarkTheme;
-    return {
-      ...baseTheme,
-      colors: { ...baseTheme.colors, ...colors },
-    };
-  }, [palette, colors]);
+  const baseTheme = usePaperTheme();
+  const paperTheme = useMemo(() => ({ ...baseTheme, colors: { ...baseTheme.colors, ...colors, outlineVariant: colors.divider } }), [baseTheme, colors]);
 
   return (
     <PaperThemeProvider theme={paperTheme}>
-      <StatusBar style={palette === 'light' ? 'dark' : 'light'} />
+      {isRootInFront && <StatusBar style={palette === 'light' ? 'dark' : 'light'} />}
       <DirectionView
         direction={i18n.dir()}
         style={[styles.fill, { backgroundColor: colors.background }]}
@@ -50,22 +43,23 @@ function ThemedWindow({ children }: { children: ReactNode }): ReactNode {
 }
 
 interface UiRootProps {
-  haptics: Haptics;
-  /** Defaults to the system's light or dark theme. */
-  palette?: PaletteName;
+  name: RootName;
+  dependencies: Pick<CallDependencies, 'haptics' | 'telecom'>;
   children: ReactNode;
 }
 
 /** Everything that the primitives need, for one React root. It uses no navigator and no service. */
-export function UiRoot({ haptics, palette, children }: UiRootProps): ReactNode {
+export function UiRoot({ name, dependencies, children }: UiRootProps): ReactNode {
   const toastStore = useRootToastStore();
+  const isInFront = useRootResumption(dependencies.telecom, name);
   return (
     <GestureHandlerRootView style={styles.fill}>
-      <SafeAreaProvider>
-        <HapticsContext value={haptics}>
+      {/* Without initial metrics, the first frame is empty. */}
+<SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <HapticsContext value={dependencies.haptics}>
           <ToastContext value={toastStore}>
-            <ThemeProvider palette={palette}>
-              <ThemedWindow>{children}</ThemedWindow>
+            <ThemeProvider palette={name === 'call' ? 'call' : undefined}>
+              <IsRootInFrontContext value={isInFront}><ThemedWindow>{children}</ThemedWindow></IsRootInFrontContext>
             </ThemeProvider>
           </ToastContext>
         </HapticsContext>

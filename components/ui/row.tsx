@@ -56,12 +56,12 @@ export function Row({
   children,
   ...pressableProps
 }: RowProps): ReactNode {
-  const { colors, isCompact } = useTheme();
+  const { isCompact } = useTheme();
   const marginHorizontal = useOwnGutter() - OVERHANG;
   const minHeight = isCompact ? Math.min(SIZES.row[size], SIZES.row.compact) : SIZES.row[size];
   const contentStyle = [styles.content, { minHeight, paddingEnd: action ? 0 : OVERHANG }];
   const divider = hasDivider && (
-    <Divider style={[styles.divider, { backgroundColor: colors.divider }]} />
+    <Divider style={styles.divider} />
   );
 
   const content = (

@@ -12,6 +12,7 @@ import { Easing } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { DURATIONS_MS, EASING, RADII, SCRIM, SPACING } from '@/config/theme';
+import { useIsRootInFront } from '@/hooks/use-is-root-in-front';
 import { useTheme } from '@/hooks/use-theme';
 
 import { AppText } from './app-text';
@@ -119,7 +120,8 @@ export function Sheet(props: SheetProps): ReactNode {
   const { i18n } = useTranslation();
   const overlay = useContext(SheetOverlayContext);
   const presentation = useSheetPresentation(props);
-  if (!presentation) return null;
+  const isRootInFront = useIsRootInFront();
+  if (!presentation || !isRootInFront) return null;
 
   return (
     <Modal

@@ -4,8 +4,6 @@ import type { AddressBook, Contact, ContactFields } from '@/types/contact.types'
 
 interface FakeAddressBookState {
   contacts: Contact[];
-  /** The numbers with which the system's new-contact form was opened. */
-  newContactFormNumbers: string[];
 }
 
 export interface FakeAddressBook extends AddressBook {
@@ -37,10 +35,7 @@ function appendFields(contact: Contact, fields: ContactFields): Contact {
 }
 
 export function createFakeAddressBook(initialContacts: Contact[] = []): FakeAddressBook {
-  const store = createStore<FakeAddressBookState>(() => ({
-    contacts: initialContacts,
-    newContactFormNumbers: [],
-  }));
+  const store = createStore<FakeAddressBookState>(() => ({ contacts: initialContacts }));
 
   return {
     store,
@@ -63,11 +58,6 @@ export function createFakeAddressBook(initialContacts: Contact[] = []): FakeAddr
           contact.id === contactId ? appendFields(contact, fields) : contact,
         ),
       });
-    },
-    async openNewContactForm(number) {
-      store.setState((state) => ({
-        newContactFormNumbers: [...state.newContactFormNumbers, number],
-      }));
     },
     addChangeListener: (listener) =>
       store.subscribe((state, previousState) => {

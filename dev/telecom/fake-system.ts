@@ -8,6 +8,7 @@ type SystemMethods = Pick<
   | 'getDialerStatus'
   | 'requestDialerRole'
   | 'openSettings'
+  | 'openNewContactForm'
   | 'setConfiguration'
   | 'getParsingRegions'
   | 'consumeLaunchRequest'
@@ -34,6 +35,13 @@ export function createFakeSystem(
 ): SystemMethods {
   const { store } = phone;
 
+  store.subscribe(({ isCallScreenVisible }, previous) => {
+    if (isCallScreenVisible === previous.isCallScreenVisible) return;
+    for (const listener of phone.getListeners('onRootResumed')) {
+      listener({ resumedRoots: [isCallScreenVisible ? 'call' : 'main'] });
+    }
+  });
+
   async function getDialerStatus(): Promise<DialerStatus> {
     const { dialerStatus } = store.getState();
     const canNotify = runtimePermissions.store.getState().notifications === 'allowed';
@@ -48,6 +56,7 @@ export function createFakeSystem(
       return getDialerStatus();
     },
     openSettings: async (screen) => phone.recordRequest('settings', screen),
+    openNewContactForm: async (number) => phone.recordRequest('newContactForm', number),
     setConfiguration: async (configuration) => store.setState({ configuration }),
     getParsingRegions: async () => store.getState().parsingRegions,
     async consumeLaunchRequest() {

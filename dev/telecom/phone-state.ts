@@ -27,6 +27,7 @@ export interface TelecomRequest {
     | 'dtmf'
     | 'phoneAccount'
     | 'replyMessage'
+    | 'newContactForm'
     | 'settings';
   value: string;
 }
@@ -106,6 +107,7 @@ export function createPhone(): Phone {
     onCallLogChanged: new Set(),
     onLaunchRequested: new Set(),
     onHardwareKeyPressed: new Set(),
+    onRootResumed: new Set(),
   };
 
   function isRoleHeld(): boolean {

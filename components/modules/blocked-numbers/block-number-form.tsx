@@ -69,7 +69,7 @@ export function BlockNumberForm(): ReactNode {
           <Icon name="alert-circle" size={SIZES.icon.small} color="danger" />
           <AppText
             role="alert"
-            aria-live="polite"
+            accessibilityLiveRegion="polite"
             variant="secondary"
             color="danger"
             style={styles.fill}

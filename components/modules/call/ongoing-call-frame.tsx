@@ -8,6 +8,7 @@ import { AppText } from '@/components/ui/app-text';
 import { Icon } from '@/components/ui/icon';
 import { PressableBase } from '@/components/ui/pressable-base';
 import { MAX_CONTROL_FONT_SCALE, SIZES, SPACING } from '@/config/theme';
+import { useIsRootInFront } from '@/hooks/use-is-root-in-front';
 import { useOngoingCall } from '@/hooks/use-ongoing-call';
 import { useDeviceRegions } from '@/hooks/use-device-regions';
 import { useTheme } from '@/hooks/use-theme';
@@ -38,10 +39,11 @@ function BarStatus({ call: { state, connectedAtMs } }: { call: Call }): ReactNod
 function OngoingCallBar({ call, onPress }: { call: Call; onPress(): void }): ReactNode {
   const { t } = useTranslation();
   const { colors, gutter } = useTheme();
+  const isRootInFront = useIsRootInFront();
   const name = getPartyTitle(call, useDeviceRegions(), t);
   return (
     <SafeAreaView edges={['top', 'left', 'right']} style={{ backgroundColor: colors.call }}>
-      <StatusBar style="light" />
+      {isRootInFront && <StatusBar style="light" />}
       <PressableBase
         aria-label={t('call.actions.returnToCall', { name })}
         feedback="dim"

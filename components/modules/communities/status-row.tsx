@@ -24,7 +24,7 @@ export function StatusRow({
   hasDivider = true,
   ...props
 }: StatusRowProps): ReactNode {
-  const { colors, isLargeText } = useTheme();
+  const { isLargeText } = useTheme();
   const isActionBelow = isLargeText && !!action;
   return (
     <View>
@@ -32,7 +32,7 @@ export function StatusRow({
       <Gutter style={{ marginStart: getTextInset(props) }}>
         {!!note && <View style={styles.note}>{note}</View>}
         {isActionBelow && <View style={styles.action}>{action}</View>}
-        {hasDivider && <Divider style={{ backgroundColor: colors.divider }} />}
+        {hasDivider && <Divider />}
       </Gutter>
     </View>
   );

@@ -33,7 +33,7 @@ export function MatchSummary({ result, filter }: MatchSummaryProps): ReactNode {
       <AppText
         variant="secondary"
         color="textSecondary"
-        aria-live="polite"
+        accessibilityLiveRegion="polite"
         maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
       >
         {describeCount(result.matches.length)}
