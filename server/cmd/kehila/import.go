@@ -46,8 +46,15 @@ func runImport(ctx context.Context, arguments []string) (err error) {
 }
 
 func importFile(ctx context.Context, store *drafts.Store, community drafts.Community, path string) error {
-	parsed, err := readSheet(path, community.CountryCode)
+	content, err := readSheetFile(path)
 	if err != nil {
+		return err
+	}
+	parsed, err := store.ParseSheet(ctx, community, content)
+	if err != nil {
+		return err
+	}
+	if err := reportSheetProblems(path, parsed); err != nil {
 		return err
 	}
 	plan, err := store.ApplyImport(ctx, community, drafts.ImportRequest{
@@ -74,7 +81,7 @@ func undoLastImport(ctx context.Context, store *drafts.Store, community drafts.C
 	if err != nil {
 		return err
 	}
-	_, err = fmt.Printf("Undid the import of %s: %d reverted, %d kept because they were edited since.\n",
-		lastImport.FileName, len(plan.ListChanges()), plan.UnchangedCount)
+	_, err = fmt.Printf("Undid the import of %s: %d reverted, %d kept because they were edited since, %d kept private.\n",
+		lastImport.FileName, len(plan.ListChanges()), plan.UnchangedCount, len(plan.KeptPrivate))
 	return err
 }

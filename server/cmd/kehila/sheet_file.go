@@ -2,7 +2,6 @@ package main
 
 import (
 	"errors"
-	"flag"
 	"fmt"
 	"io"
 	"os"
@@ -11,33 +10,18 @@ import (
 	"kolkehila.app/server/internal/sheet"
 )
 
-// parseFlags returns the positional arguments. Flags may come before or after them.
-func parseFlags(flags *flag.FlagSet, arguments []string) ([]string, error) {
-	var positionals []string
-	for {
-		if err := flags.Parse(arguments); err != nil {
-			return nil, err
-		}
-		if flags.NArg() == 0 {
-			return positionals, nil
-		}
-		positionals, arguments = append(positionals, flags.Arg(0)), flags.Args()[1:]
-	}
-}
-
-// readSheet parses the file at path and prints its warnings to standard error.
-// The returned error lists the file's errors.
-func readSheet(path, countryCode string) (*sheet.Sheet, error) {
+// readSheetFile reads one byte past the size limit at most.
+func readSheetFile(path string) ([]byte, error) {
 	file, err := os.Open(path)
 	if err != nil {
 		return nil, err
 	}
 	content, err := io.ReadAll(io.LimitReader(file, sheet.MaxFileBytes+1))
-	if err := errors.Join(err, file.Close()); err != nil {
-		return nil, err
-	}
+	return content, errors.Join(err, file.Close())
+}
 
-	parsed := sheet.Parse(content, countryCode)
+// reportSheetProblems prints the warnings to standard error. The returned error lists the errors.
+func reportSheetProblems(path string, parsed *sheet.Sheet) error {
 	if len(parsed.UnusedColumns) > 0 {
 		fmt.Fprintln(os.Stderr, "Columns that were not used:", strings.Join(parsed.UnusedColumns, ", "))
 	}
@@ -48,7 +32,7 @@ func readSheet(path, countryCode string) (*sheet.Sheet, error) {
 		fmt.Fprintln(os.Stderr, "Warnings not shown:", omittedCount)
 	}
 	if len(parsed.Errors) == 0 {
-		return parsed, nil
+		return nil
 	}
 
 	lines := []string{path + " cannot be imported:"}
@@ -58,5 +42,5 @@ func readSheet(path, countryCode string) (*sheet.Sheet, error) {
 	if len(parsed.Errors) == sheet.MaxProblemCount {
 		lines = append(lines, fmt.Sprintf("Reading stopped after %d errors.", sheet.MaxProblemCount))
 	}
-	return nil, errors.New(strings.Join(lines, "\n"))
+	return errors.New(strings.Join(lines, "\n"))
 }

@@ -31,8 +31,12 @@ func runValidate(_ context.Context, arguments []string) error {
 		return fmt.Errorf("--country must be an ISO 3166 code such as US, IL or GB; received %q", *country)
 	}
 
-	parsed, err := readSheet(paths[0], countryCode)
+	content, err := readSheetFile(paths[0])
 	if err != nil {
+		return err
+	}
+	parsed := sheet.Parse(content, countryCode)
+	if err := reportSheetProblems(paths[0], parsed); err != nil {
 		return err
 	}
 	unlistedCount, err := writeDirectoryLines(os.Stdout, parsed.Rows)

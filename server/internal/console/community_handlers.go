@@ -2,7 +2,6 @@ package console
 
 import (
 	"errors"
-	"regexp"
 	"slices"
 	"strings"
 	"time"
@@ -11,11 +10,8 @@ import (
 
 	"kolkehila.app/server/internal/drafts"
 	"kolkehila.app/server/internal/listing"
+	"kolkehila.app/server/internal/openapi"
 )
-
-const maxCommunityIDLength = 64
-
-var communityIDPattern = regexp.MustCompile(`^[a-z0-9]+(-[a-z0-9]+)*$`)
 
 func (h *Console) showCommunities(c *fiber.Ctx) error {
 	communities, err := h.drafts.ListCommunities(c.UserContext())
@@ -84,8 +80,8 @@ func (h *Console) createCommunity(c *fiber.Ctx) error {
 	if err != nil {
 		return err
 	}
-	community.ID = input.requireText("id", maxCommunityIDLength)
-	if !communityIDPattern.MatchString(community.ID) {
+	community.ID = input.requireText("id", openapi.MaxCommunityIDLength)
+	if !openapi.IsCommunityID(community.ID) {
 		input.Errors["id"] = "Use small English letters, digits and hyphens, such as boro-park."
 	}
 	if input.HasErrors() {

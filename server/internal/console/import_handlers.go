@@ -78,8 +78,9 @@ func (h *Console) renderPreview(c *fiber.Ctx, input *form) error {
 }
 
 func (h *Console) applyUpload(c *fiber.Ctx) error {
-	community, input := getCommunity(c), newForm(nil)
-	plan, err := h.drafts.ApplyUpload(c.UserContext(), community.Community, c.Params("uploadID"), getEditor(c).Email)
+	community, input := getCommunity(c), readForm(c)
+	plan, err := h.drafts.ApplyUpload(c.UserContext(), community.Community,
+		c.Params("uploadID"), input.Get("checksum"), getEditor(c).Email)
 	switch {
 	case errors.Is(err, drafts.ErrStale):
 		c.Status(fiber.StatusConflict)
@@ -109,6 +110,9 @@ func (h *Console) undoImport(c *fiber.Ctx) error {
 	message := "The import is undone. If it was published, publish again."
 	if plan.UnchangedCount > 0 {
 		message += " Later edits to " + formatQuantity(plan.UnchangedCount, "listing") + " were kept."
+	}
+	if len(plan.KeptPrivate) > 0 {
+		message += " " + formatQuantity(len(plan.KeptPrivate), "listing") + " stayed private; see Private under Listings."
 	}
 	return h.redirectWithMessage(c, community.Path+"/import", message)
 }

@@ -1,6 +1,7 @@
 package console_test
 
 import (
+	"net/http"
 	"strings"
 	"testing"
 
@@ -14,6 +15,10 @@ const (
 	draftCountQuery    = "SELECT count(*) FROM listings WHERE community_id = 'monsey'"
 	monseyVersionQuery = "SELECT data_version FROM published_communities WHERE id = 'monsey'"
 )
+
+func (b *browser) applyPreview(previewPath string) {
+	b.post(previewPath, "checksum", b.fetchChecksum(previewPath))
+}
 
 func TestAPreviewShowsTheChangesWithoutApplyingThem(t *testing.T) {
 	f := newFixture(t)
@@ -33,9 +38,24 @@ func TestApplyingAPreviewReplacesTheDrafts(t *testing.T) {
 	previewPath := editor.upload(oneListingCSV)
 	f.startReplica(nil)
 
-	editor.post(previewPath)
+	editor.applyPreview(previewPath)
 
 	assert.Equal(t, "1", f.queryText(draftCountQuery))
+}
+
+func TestAnOutdatedPreviewIsRefusedEachTimeItIsPosted(t *testing.T) {
+	f := newFixture(t)
+	editor := f.signInAs("monsey")
+	previewPath := editor.upload(oneListingCSV)
+	checksum := editor.fetchChecksum(previewPath)
+	editor.post(monseyPath+"/listings/new", "name", "Leah Gross", "phone", "8455550102")
+
+	for range 2 {
+		page := editor.post(previewPath, "checksum", checksum)
+
+		assert.Equal(t, http.StatusConflict, page.status)
+		assert.Contains(t, page.body, "Leah Gross")
+	}
 }
 
 func TestAFileWithAnErrorCannotBeApplied(t *testing.T) {
@@ -59,7 +79,7 @@ func TestAFileOverTheSizeLimitGetsAMessage(t *testing.T) {
 func TestTheLastImportCanBeUndone(t *testing.T) {
 	f := newFixture(t)
 	editor := f.signInAs("monsey")
-	editor.post(editor.upload(oneListingCSV))
+	editor.applyPreview(editor.upload(oneListingCSV))
 
 	editor.post(monseyPath+"/import/undo", "import_id", f.queryText("SELECT id FROM imports"))
 
@@ -68,6 +88,22 @@ func TestTheLastImportCanBeUndone(t *testing.T) {
 
 func TestAnExportImportsBackUnchanged(t *testing.T) {
 	editor := newFixture(t).signInAs("monsey")
+
+	page := editor.get(editor.upload(editor.get(monseyPath + "/export").body))
+
+	assert.Contains(t, page.body, "The directory already matches this file.")
+}
+
+func TestAnExportOfValuesThatOnlySQLAcceptsImportsBackUnchanged(t *testing.T) {
+	f := newFixture(t)
+	f.db.Exec(`
+		UPDATE listings SET is_unlisted = true WHERE id = 'monsey-1';
+		DELETE FROM listing_phones WHERE listing_id = 'monsey-1';
+		UPDATE listings SET email = 'a@example' WHERE id = 'monsey-2';
+		UPDATE listing_phones SET e164 = '+1845555010' WHERE listing_id = 'monsey-3';
+		UPDATE listings SET details = 'Open Sunday ???' WHERE id = 'monsey-4';
+		UPDATE listings SET details = 'Ask for unlisted items' WHERE id = 'monsey-5'`)
+	editor := f.signInAs("monsey")
 
 	page := editor.get(editor.upload(editor.get(monseyPath + "/export").body))
 
@@ -87,7 +123,7 @@ func TestAVersionShowsWhoPublishedIt(t *testing.T) {
 func TestPublishingAMassRemovalNeedsConfirmation(t *testing.T) {
 	f := newFixture(t)
 	editor := f.signInAs("monsey")
-	editor.post(editor.upload(oneListingCSV))
+	editor.applyPreview(editor.upload(oneListingCSV))
 
 	assert.Contains(t, editor.post(monseyPath+"/publish").body, "Remove 10 listings from every phone")
 	assert.Equal(t, "1", f.queryText(monseyVersionQuery))

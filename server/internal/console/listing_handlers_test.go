@@ -11,8 +11,8 @@ import (
 
 const listingPath = monseyPath + "/listings/monsey-1"
 
-func (b *browser) fetchListingChecksum() string {
-	return regexp.MustCompile(`name="checksum" value="(\w+)"`).FindStringSubmatch(b.get(listingPath).body)[1]
+func (b *browser) fetchChecksum(path string) string {
+	return regexp.MustCompile(`name="checksum" value="(\w+)"`).FindStringSubmatch(b.get(path).body)[1]
 }
 
 func TestAnAddedListingIsFoundByNameStreetOrNumber(t *testing.T) {
@@ -24,6 +24,15 @@ func TestAnAddedListingIsFoundByNameStreetOrNumber(t *testing.T) {
 
 		assert.Contains(t, page.body, "Dovid Rosen", query)
 		assert.Contains(t, page.body, ">1 listing<", query)
+	}
+}
+
+func TestSearchIgnoresDiacriticsAndQuotationMarks(t *testing.T) {
+	editor := newFixture(t).signInAs("monsey")
+	editor.post(monseyPath+"/listings/new", "name", "José O’Brien", "hebrew_name", "שָׁלוֹם כ״ץ", "phone", "8455550101")
+
+	for _, query := range []string{`כ"ץ`, "כץ", "O'Brien", "jose", "JOSÉ", "שלום"} {
+		assert.Contains(t, editor.get(monseyPath+"/listings?q="+url.QueryEscape(query)).body, ">1 listing<", query)
 	}
 }
 
@@ -61,7 +70,7 @@ func TestEditingAListingReplacesItsPhones(t *testing.T) {
 	f := newFixture(t)
 	editor := f.signInAs("monsey")
 
-	editor.post(listingPath, "checksum", editor.fetchListingChecksum(), "name", "Dovid", "mobile", "845-555-0101")
+	editor.post(listingPath, "checksum", editor.fetchChecksum(listingPath), "name", "Dovid", "mobile", "845-555-0101")
 
 	assert.Equal(t, "+18455550101", f.queryText("SELECT string_agg(e164, ',') FROM listing_phones WHERE listing_id = 'monsey-1'"))
 }
@@ -69,7 +78,7 @@ func TestEditingAListingReplacesItsPhones(t *testing.T) {
 func TestAFormOpenedBeforeAListingWasUnlistedCannotListItAgain(t *testing.T) {
 	f := newFixture(t)
 	editor := f.signInAs("monsey")
-	checksum := editor.fetchListingChecksum()
+	checksum := editor.fetchChecksum(listingPath)
 	f.signInAs("admin").post(listingPath + "/unlist")
 
 	page := editor.post(listingPath, "checksum", checksum, "name", "Dovid", "phone", "845-555-0101")

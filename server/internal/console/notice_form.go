@@ -18,6 +18,8 @@ const (
 	visibilityPeriod = 30 * 24 * time.Hour
 )
 
+const expiredMessage = "This is more than 30 days ago, so phones would not show the notice."
+
 // localTimeLayout is the format of <input type="datetime-local">.
 const localTimeLayout = "2006-01-02T15:04"
 
@@ -48,15 +50,30 @@ func readNotice(input *form, stored drafts.Notice, location *time.Location) draf
 	if !openapi.NoticeKind(notice.Kind).Valid() {
 		input.Message = "Choose Event or Promotion."
 	}
-
-	switch {
-	case notice.StartsAt == nil || input.Errors["ends_at"] != "":
-	case notice.EndsAt != nil && notice.EndsAt.Before(*notice.StartsAt):
-		input.Errors["ends_at"] = "The end is before the start."
-	case notice.EndsAt == nil && notice.StartsAt.Sub(cmp.Or(notice.PublishedAt, time.Now())) > visibilityPeriod:
-		input.Errors["ends_at"] = "Give an end. Without one, phones hide the notice after 30 days, before it starts."
+	if input.Errors["ends_at"] == "" && input.Errors["published_at"] == "" {
+		validateNoticePeriod(input, notice, stored)
 	}
 	return notice
+}
+
+// validateNoticePeriod refuses times with which phones would not show the notice in time.
+// Unchanged times pass, so that the text of a past notice can be corrected.
+func validateNoticePeriod(input *form, notice, stored drafts.Notice) {
+	shownFrom := cmp.Or(notice.PublishedAt, time.Now())
+	hasStart, hasEnd := notice.StartsAt != nil, notice.EndsAt != nil
+	switch {
+	case notice.StartsAt == stored.StartsAt && notice.EndsAt == stored.EndsAt && notice.PublishedAt.Equal(stored.PublishedAt):
+	case hasEnd && hasStart && notice.EndsAt.Before(*notice.StartsAt):
+		input.Errors["ends_at"] = "The end is before the start."
+	case hasEnd && notice.EndsAt.Before(shownFrom):
+		input.Errors["ends_at"] = "The notice would end before it is shown. Check the date."
+	case hasEnd && time.Since(*notice.EndsAt) > visibilityPeriod:
+		input.Errors["ends_at"] = expiredMessage
+	case !hasEnd && time.Since(shownFrom) > visibilityPeriod:
+		input.Errors["published_at"] = expiredMessage
+	case !hasEnd && hasStart && notice.StartsAt.Sub(shownFrom) > visibilityPeriod:
+		input.Errors["ends_at"] = "Give an end. Without one, phones hide the notice after 30 days, before it starts."
+	}
 }
 
 func formatLocalTime(instant *time.Time, location *time.Location) string {

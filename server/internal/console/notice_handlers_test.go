@@ -62,6 +62,8 @@ func TestAnInvalidNoticeGetsAMessage(t *testing.T) {
 		"The end is before the start":  {"starts_at", "2030-01-02T10:00", "ends_at", "2030-01-01T10:00"},
 		"The clocks go forward":        {"starts_at", "2030-03-10T02:30"},
 		"Check the year":               {"ends_at", "0030-01-01T10:00"},
+		"would end before it is shown": {"ends_at", "2020-01-01T10:00"},
+		"more than 30 days ago":        {"published_at", "2020-01-01T10:00"},
 		"Give an end":                  {"starts_at", "2090-01-01T10:00"},
 	} {
 		assert.Contains(t, editor.postNotice("new", fields...).body, expected)

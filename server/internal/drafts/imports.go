@@ -9,6 +9,7 @@ import (
 	"gorm.io/gorm"
 
 	"kolkehila.app/server/internal/importplan"
+	"kolkehila.app/server/internal/listing"
 	"kolkehila.app/server/internal/sheet"
 )
 
@@ -34,8 +35,22 @@ type ImportRequest struct {
 	Sheet      *sheet.Sheet
 	FileName   string
 	ImportedBy string
-	// ExpectedChecksum, if set, is the checksum of the plan that the editor approved.
-	ExpectedChecksum string
+	// ExpectedChecksum, unless nil, is the checksum of the plan that the editor approved.
+	ExpectedChecksum *string
+}
+
+// ParseSheet reads a file for the community. It loads the drafts for sheet.ParseWithDrafts only if
+// a file with the columns of an export has errors.
+func (s *Store) ParseSheet(ctx context.Context, community Community, content []byte) (*sheet.Sheet, error) {
+	parsed := sheet.Parse(content, community.CountryCode)
+	if len(parsed.Errors) == 0 || len(parsed.Fields) < len(listing.TemplateFields) {
+		return parsed, nil
+	}
+	current, err := s.ListListings(ctx, community.ID)
+	if err != nil {
+		return nil, err
+	}
+	return sheet.ParseWithDrafts(content, community.CountryCode, current), nil
 }
 
 // PlanImport returns what ApplyImport would do now. It changes nothing.
@@ -60,7 +75,7 @@ func (s *Store) ApplyImport(ctx context.Context, community Community, request Im
 			return err
 		}
 		plan = importplan.New(request.Sheet, state)
-		if request.ExpectedChecksum != "" && request.ExpectedChecksum != plan.ComputeChecksum() {
+		if request.ExpectedChecksum != nil && *request.ExpectedChecksum != plan.ComputeChecksum() {
 			return ErrStale
 		}
 		if len(plan.ListChanges()) == 0 {

@@ -66,9 +66,15 @@ func (s *Store) SearchListings(ctx context.Context, communityID string, filter L
 	return listings, int(totalCount), err
 }
 
+// buildFoldedText returns SQL for expression without case, diacritics, vowel points or quotation marks.
+func buildFoldedText(expression string) string {
+	return `regexp_replace(normalize(lower(` + expression + ` COLLATE "und-x-icu"), NFD),
+		'[\u0300-\u036f\u0591-\u05bd\u05bf-\u05c7''"’”׳״]', '', 'g')`
+}
+
 func filterByText(selection *gorm.DB, text string) *gorm.DB {
-	const containsWord = `strpos(lower(concat_ws(' ', display_name, last_name, hebrew_name, business_type, street,
-		city, email, external_id, array_to_string(keywords, ' ')) COLLATE "und-x-icu"), ?) > 0`
+	containsWord := `strpos(` + buildFoldedText(`concat_ws(' ', display_name, last_name, hebrew_name, business_type,
+		street, city, email, external_id, array_to_string(keywords, ' '))`) + `, nullif(` + buildFoldedText("?::text") + `, '')) > 0`
 	const containsDigits = `id IN (SELECT listing_id FROM listing_phones WHERE strpos(coalesce(e164, short_code), ?) > 0)`
 
 	// E.164 omits the leading zero of a national number.
@@ -76,7 +82,7 @@ func filterByText(selection *gorm.DB, text string) *gorm.DB {
 	if digits != "" && strings.Trim(digits, "0123456789") == "" {
 		return selection.Where("("+containsDigits+" OR "+containsWord+")", digits, text)
 	}
-	for word := range strings.FieldsSeq(strings.ToLower(strings.ReplaceAll(text, ",", " "))) {
+	for word := range strings.FieldsSeq(strings.ReplaceAll(text, ",", " ")) {
 		selection = selection.Where(containsWord, word)
 	}
 	return selection

@@ -75,3 +75,25 @@ func TestUndoRefusesAnImportThatIsNotTheLast(t *testing.T) {
 
 	assert.ErrorIs(t, err, drafts.ErrNotFound)
 }
+
+func TestUndoDoesNotListThoseWhoseImportedVersionsWereUnlistedAndEdited(t *testing.T) {
+	f := newFixture(t)
+	f.importFile(header + ",Dovid Rosen,8455550101\n,Sara Rosen,8455550101")
+	f.importFile(header + ",D. Rosen,8455550101\n,S. Rosen,8455550101")
+	f.db.Exec("UPDATE listings SET is_unlisted = true, city = 'Monsey'")
+
+	plan := f.undoImport()
+
+	assert.Empty(t, f.readPublicText())
+	assert.Len(t, plan.KeptPrivate, 2)
+}
+
+func TestUndoDoesNotUnlistAMemberWhoseIDAnUnlistedStrangerHad(t *testing.T) {
+	f := newFixture(t)
+	f.importFile(header + "1,Avi Katz,8455550102")
+	f.importFile(header + "1,Yossi Stern,7325550102,,yes")
+
+	f.undoImport()
+
+	assert.Contains(t, f.readPublicText(), "Avi Katz")
+}

@@ -25,7 +25,11 @@ type Upload struct {
 // CreateUpload stores a file with its preview, and sets upload.ID. It replaces the editor's
 // previous upload to the community.
 func (s *Store) CreateUpload(ctx context.Context, community Community, upload *Upload) error {
-	preview, err := s.previewImport(ctx, community, sheet.Parse(upload.Content, community.CountryCode))
+	source, err := s.ParseSheet(ctx, community, upload.Content)
+	if err != nil {
+		return err
+	}
+	preview, err := s.previewImport(ctx, community, source)
 	if err != nil {
 		return err
 	}
@@ -65,16 +69,19 @@ func (s *Store) FindUpload(ctx context.Context, communityID, uploadID string) (U
 	return upload, wrapError("find upload", err)
 }
 
-// ApplyUpload imports an upload and deletes it. If the import would differ from the preview, it
-// imports nothing, stores a new preview and returns ErrStale.
-func (s *Store) ApplyUpload(ctx context.Context, community Community, uploadID, importedBy string) (*importplan.Plan, error) {
+// ApplyUpload imports an upload and deletes it. If the import would differ from the preview with
+// approvedChecksum, it imports nothing, stores a new preview and returns ErrStale.
+func (s *Store) ApplyUpload(ctx context.Context, community Community, uploadID, approvedChecksum, importedBy string) (*importplan.Plan, error) {
 	var upload Upload
 	if err := s.selectUpload(ctx, community.ID, uploadID).Take(&upload).Error; err != nil {
 		return nil, wrapError("find upload", err)
 	}
-	source := sheet.Parse(upload.Content, community.CountryCode)
+	source, err := s.ParseSheet(ctx, community, upload.Content)
+	if err != nil {
+		return nil, err
+	}
 	plan, err := s.ApplyImport(ctx, community, ImportRequest{
-		Sheet: source, FileName: upload.FileName, ImportedBy: importedBy, ExpectedChecksum: upload.Preview.Checksum,
+		Sheet: source, FileName: upload.FileName, ImportedBy: importedBy, ExpectedChecksum: &approvedChecksum,
 	})
 	if errors.Is(err, ErrStale) {
 		if err := s.refreshPreview(ctx, community, uploadID, source); err != nil {

@@ -7,28 +7,47 @@ import (
 	"kolkehila.app/server/internal/listing"
 )
 
+// titleWords are shared by unrelated names.
+var titleWords = strings.Fields("mr mrs ms miss dr rabbi rav reb rebbetzin family the and " +
+	"מר גב גברת דר ר רב רבי הרב הרבנית משפחת")
+
 // identity is a listing with the folded values by which it is recognised.
 type identity struct {
 	listing *listing.Listing
 	// name has its words sorted, so that "Rosen, Dovid" equals "Dovid Rosen".
-	name     string
-	street   string
-	isFormer bool
+	name string
+	// nameWords omits titles.
+	nameWords []string
+	street    string
+	numbers   []string
+	isFormer  bool
 	// match links a row to the listing that it continues, and that listing to the row.
 	match *identity
 }
 
-// keyFunction returns values of which any one, if shared, links two identities.
-type keyFunction func(*identity) []string
+// resemblance is how likely two identities are to describe one person.
+type resemblance int
+
+const (
+	unrelated resemblance = iota
+	// related may also be a relative or a namesake.
+	related
+	samePerson
+)
 
 func newIdentity(source *listing.Listing) *identity {
-	nameWords := listing.FoldWords(source.DisplayName)
-	slices.Sort(nameWords)
-	return &identity{
+	words := listing.FoldWords(source.DisplayName)
+	slices.Sort(words)
+	result := &identity{
 		listing: source,
-		name:    strings.Join(nameWords, " "),
+		name:    strings.Join(words, " "),
 		street:  strings.Join(listing.FoldWords(source.Street), " "),
 	}
+	result.nameWords = slices.DeleteFunc(words, func(word string) bool { return slices.Contains(titleWords, word) })
+	for _, phone := range source.Phones {
+		result.numbers = append(result.numbers, phone.Number())
+	}
+	return result
 }
 
 func newIdentities(listings []*listing.Listing) []*identity {
@@ -39,81 +58,38 @@ func newIdentities(listings []*listing.Listing) []*identity {
 	return identities
 }
 
-// listContentKeys tells apart duplicates, so that an export finds each of them again.
-func (i *identity) listContentKeys(countryCode string) []string {
-	if i.isFormer {
-		return nil
+func (i *identity) measureResemblance(other *identity) resemblance {
+	hasSameName, hasSameStreet := i.name == other.name, i.street != "" && i.street == other.street
+	hasCommonNumber := hasCommonItem(i.numbers, other.numbers)
+	switch {
+	case (hasCommonNumber || hasSameStreet || i.hasSameExternalID(other)) && i.hasNestedName(other):
+		return samePerson
+	case hasCommonNumber || hasSameName || (hasSameStreet && hasCommonItem(i.nameWords, other.nameWords)):
+		return related
+	default:
+		return unrelated
 	}
-	content := listing.NormalizeText(i.listing, countryCode)
-	content.ID = ""
-	return []string{listing.ComputeChecksum(content)}
 }
 
-func (i *identity) listExternalIDKeys() []string {
-	if i.listing.ExternalID == "" {
-		return nil
-	}
-	return []string{i.listing.ExternalID}
+// hasNestedName reports whether one name has all words of the other, as "Dovid & Sara Rosen" has
+// those of "Dovid Rosen".
+func (i *identity) hasNestedName(other *identity) bool {
+	return i.name == other.name || containsAll(i.nameWords, other.nameWords) || containsAll(other.nameWords, i.nameWords)
 }
 
-func (i *identity) listNameKeys() []string {
-	return []string{i.name}
-}
-
-func (i *identity) listPhoneKeys() []string {
-	keys := make([]string, len(i.listing.Phones))
-	for index, phone := range i.listing.Phones {
-		keys[index] = phone.Number()
-	}
-	return keys
-}
-
-func (i *identity) listNameAndPhoneKeys() []string {
-	return addPrefix(i.name, i.listPhoneKeys())
-}
-
-func (i *identity) listNameAndStreetKeys() []string {
-	if i.street == "" {
-		return nil
-	}
-	return addPrefix(i.name, []string{i.street})
-}
-
-func (i *identity) listNamePhoneAndStreetKeys() []string {
-	return addPrefix(i.street, i.listNameAndPhoneKeys())
-}
-
-func (i *identity) listConfirmedExternalIDKeys() []string {
-	if i.listing.ExternalID == "" {
-		return nil
-	}
-	return addPrefix(i.listing.ExternalID, i.listStrongKeys())
-}
-
-// listStrongKeys returns the keys that identify one person.
-func (i *identity) listStrongKeys() []string {
-	return append(i.listNameAndPhoneKeys(), i.listNameAndStreetKeys()...)
-}
-
-// listWeakKeys returns the keys that a relative or a namesake may share.
-func (i *identity) listWeakKeys() []string {
-	return append(i.listPhoneKeys(), i.name)
+func (i *identity) hasSameExternalID(other *identity) bool {
+	return i.listing.ExternalID != "" && i.listing.ExternalID == other.listing.ExternalID
 }
 
 func (i *identity) hasOtherExternalID(other *identity) bool {
-	return i.listing.ExternalID != "" && other.listing.ExternalID != "" && i.listing.ExternalID != other.listing.ExternalID
+	return i.listing.ExternalID != "" && other.listing.ExternalID != "" && !i.hasSameExternalID(other)
 }
 
-func addPrefix(prefix string, keys []string) []string {
-	for index, key := range keys {
-		keys[index] = prefix + "\n" + key
-	}
-	return keys
+func hasCommonItem(first, second []string) bool {
+	return slices.ContainsFunc(first, func(item string) bool { return slices.Contains(second, item) })
 }
 
-func hasCommonKey(first, second *listing.Listing, listKeys keyFunction) bool {
-	firstKeys := listKeys(newIdentity(first))
-	return slices.ContainsFunc(listKeys(newIdentity(second)), func(key string) bool {
-		return slices.Contains(firstKeys, key)
-	})
+// containsAll is false for an empty subset.
+func containsAll(items, subset []string) bool {
+	return len(subset) > 0 && !slices.ContainsFunc(subset, func(item string) bool { return !slices.Contains(items, item) })
 }

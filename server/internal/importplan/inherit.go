@@ -15,11 +15,17 @@ func inheritIDs(target, source *listing.Listing, usedExternalIDs map[string]bool
 	}
 }
 
-// keepAbsentFields copies from before each field for which the file has no column. A field that
-// depends on another is dropped when that one changes: old coordinates would misplace a new street.
-func keepAbsentFields(after, before *listing.Listing, hasColumn map[listing.Field]bool) {
-	copyIf(!hasColumn[listing.FieldLastName] && after.DisplayName == before.DisplayName, &after.LastName, before.LastName)
-	copyIf(!hasColumn[listing.FieldHebrewName], &after.HebrewName, before.HebrewName)
+// keepAbsentFields copies from the listing that row continues each field for which the file has no
+// column. A field that depends on another is dropped when that one changes: old coordinates would
+// misplace a new street.
+func keepAbsentFields(after *listing.Listing, row *identity, hasColumn map[listing.Field]bool) {
+	// The number and the street may have passed to a new tenant.
+	if !row.hasSameExternalID(row.match) && row.name != row.match.name && !hasCommonItem(row.nameWords, row.match.nameWords) {
+		return
+	}
+	before, hasSameName := row.match.listing, row.hasNestedName(row.match)
+	copyIf(!hasColumn[listing.FieldLastName] && hasSameName, &after.LastName, before.LastName)
+	copyIf(!hasColumn[listing.FieldHebrewName] && hasSameName, &after.HebrewName, before.HebrewName)
 	copyIf(!hasColumn[listing.FieldBusinessType], &after.BusinessType, before.BusinessType)
 	copyIf(!hasColumn[listing.FieldKeywords], &after.Keywords, before.Keywords)
 	copyIf(!hasColumn[listing.FieldStreet], &after.Street, before.Street)
@@ -34,21 +40,20 @@ func keepAbsentFields(after, before *listing.Listing, hasColumn map[listing.Fiel
 	copyIf(!hasColumn[listing.FieldLat] && hasSameStreet, &after.Lat, before.Lat)
 	copyIf(!hasColumn[listing.FieldLat] && hasSameStreet, &after.Lng, before.Lng)
 
-	if !hasColumn[listing.FieldKind] && before.Kind == listing.KindBusiness && after.Kind != before.Kind {
-		after.Kind = listing.KindBusiness
-		after.Phones = relabelHomePhones(after.Phones, before.Phones)
+	if !hasColumn[listing.FieldKind] && after.Kind != before.Kind {
+		restoreKind(after, before)
 	}
 }
 
-// relabelHomePhones corrects the labels that were inferred while a business was read as a household.
-func relabelHomePhones(phones, previousPhones []listing.Phone) []listing.Phone {
-	phones = slices.Clone(phones)
-	for index, phone := range phones {
-		if phone.Label == listing.LabelHome && !slices.Contains(previousPhones, phone) {
-			phones[index].Label = listing.LabelWork
+// restoreKind also corrects the phone labels that were inferred from the other kind.
+func restoreKind(after, before *listing.Listing) {
+	after.Phones = slices.Clone(after.Phones)
+	for index, phone := range after.Phones {
+		if phone.Label == after.Kind.GetDefaultLabel() && !slices.Contains(before.Phones, phone) {
+			after.Phones[index].Label = before.Kind.GetDefaultLabel()
 		}
 	}
-	return phones
+	after.Kind = before.Kind
 }
 
 func copyIf[T any](condition bool, target *T, value T) {

@@ -12,20 +12,25 @@ func matchIdentities(rows, candidates []*identity, countryCode string) {
 	slices.SortStableFunc(candidates, func(first, second *identity) int {
 		return rankCandidate(first) - rankCandidate(second)
 	})
-	// In order of certainty. An id alone comes last, because offices renumber their rows.
+	// In order of certainty. An id alone links nothing, because offices renumber rows and reuse ids.
 	for _, listKeys := range []keyFunction{
-		(*identity).listConfirmedExternalIDKeys,
+		(*identity).listConfirmedIDKeys,
 		func(i *identity) []string { return i.listContentKeys(countryCode) },
 		(*identity).listNamePhoneAndStreetKeys,
 		(*identity).listNameAndPhoneKeys,
 		(*identity).listNameAndStreetKeys,
-		(*identity).listExternalIDKeys,
+		(*identity).listPlausibleIDKeys,
 	} {
 		matchInOrder(rows, candidates, listKeys)
 	}
 	// These recognise a corrected name and a family that moved, where only one reading is possible.
-	matchUniquePairs(rows, candidates, (*identity).listPhoneKeys)
-	matchUniquePairs(rows, candidates, (*identity).listNameKeys)
+	current := slices.DeleteFunc(slices.Clone(candidates), func(candidate *identity) bool { return candidate.isFormer })
+	for _, listKeys := range []keyFunction{
+		(*identity).listPhoneAndNameWordKeys, (*identity).listPhoneAndStreetKeys, (*identity).listNameKeys,
+	} {
+		matchUniquePairs(rows, current, listKeys)
+		matchUniquePairs(rows, candidates, listKeys)
+	}
 }
 
 func rankCandidate(candidate *identity) int {

@@ -32,7 +32,7 @@ type Plan struct {
 	Added, Changed, Removed []Change
 	UnchangedCount          int
 	// KeptPrivate are the rows that stay unlisted, or keep a hidden address, although the file
-	// does not say so. Each is also added, changed or unchanged.
+	// or the undo record does not say so. Each is also added, changed or unchanged.
 	KeptPrivate []Change
 }
 
@@ -59,14 +59,13 @@ func New(source *sheet.Sheet, state State) *Plan {
 			inheritIDs(change.After, row.match.listing, usedExternalIDs)
 			inheritPrivacy(change.After, row.match.listing)
 		}
+		var before *identity
 		if row.match != nil && !row.match.isFormer {
-			change.Before = row.match.listing
-			keepAbsentFields(change.After, change.Before, source.Fields)
+			before, change.Before = row.match, row.match.listing
+			keepAbsentFields(change.After, row, source.Fields)
 		}
-		privacy.protect(change)
-		if change.After.IsUnlisted != row.listing.IsUnlisted || change.After.IsAddressHidden != row.listing.IsAddressHidden {
-			plan.KeptPrivate = append(plan.KeptPrivate, change)
-		}
+		privacy.protect(change.After, before, row)
+		plan.reportIfKeptPrivate(change, row.listing)
 		if change.Before != nil && isUnchanged(change, state.CountryCode) {
 			plan.UnchangedCount++
 		} else {
@@ -123,7 +122,8 @@ func (p *Plan) ListFormerListings() []*listing.Listing {
 		former = append(former, copyIdentifyingFields(change.Before))
 	}
 	for _, change := range p.Changed {
-		if change.Before.IsPrivate() && !hasCommonKey(change.Before, change.After, (*identity).listWeakKeys) {
+		if change.Before.IsPrivate() &&
+			!hasCommonItem(newIdentity(change.Before).listNameAndPhoneKeys(), newIdentity(change.After).listNameAndPhoneKeys()) {
 			overwritten := copyIdentifyingFields(change.Before)
 			overwritten.ID, overwritten.ExternalID = "", ""
 			former = append(former, overwritten)

@@ -2,6 +2,7 @@ package importplan
 
 import (
 	"cmp"
+	"maps"
 	"slices"
 
 	"kolkehila.app/server/internal/listing"
@@ -49,25 +50,39 @@ func NewUndo(records []UndoRecord, state State) *Plan {
 		plan.add(change)
 	}
 
-	var remaining []*listing.Listing
 	keptExternalIDs := map[string]bool{}
 	for _, kept := range keptByID {
-		remaining = append(remaining, kept)
 		keptExternalIDs[kept.ExternalID] = true
 	}
-	restored := slices.Concat(plan.Added, plan.Changed)
-	for _, change := range restored {
-		remaining = append(remaining, change.After)
-	}
-	privacy := newPrivacyIndex(newIdentities(state.Current), newIdentities(remaining))
-	for _, change := range restored {
+	for _, change := range slices.Concat(plan.Added, plan.Changed) {
 		copyIf(keptExternalIDs[change.After.ExternalID], &change.After.ExternalID, "")
+	}
+	// An edited listing may be the import's version of one that the plan restores.
+	for _, record := range records {
+		delete(keptByID, record.ListingID)
+	}
+	plan.protectRestored(state.Current, slices.Collect(maps.Values(keptByID)))
+	return plan
+}
+
+// protectRestored applies the privacy of current to the listings that the plan restores.
+func (p *Plan) protectRestored(current, untouched []*listing.Listing) {
+	restored := slices.Concat(p.Added, p.Changed)
+	rows := newIdentities(untouched)
+	for _, change := range restored {
+		rows = append(rows, newIdentity(change.After))
+	}
+	privacy := newPrivacyIndex(newIdentities(current), rows)
+	for index, change := range restored {
+		intended := *change.After
+		var before *identity
 		if change.Before != nil {
+			before = newIdentity(change.Before)
 			inheritPrivacy(change.After, change.Before)
 		}
-		privacy.protect(change)
+		privacy.protect(change.After, before, rows[len(untouched)+index])
+		p.reportIfKeptPrivate(change, &intended)
 	}
-	return plan
 }
 
 func computeChecksumWithoutPrivacy(source *listing.Listing) string {

@@ -11,10 +11,18 @@ func Format(l *Listing, countryCode string) Values {
 	values := formatFields(l)
 	for _, phone := range l.Phones {
 		field := choosePhoneField(phone, l.Phones)
-		if values[field] != "" {
+		isAfterNumber := values[field] != ""
+		if isAfterNumber {
 			values[field] += "; "
 		}
-		values[field] += formatPhoneEntry(phone, field, l.Kind, countryCode)
+		values[field] += FormatPhone(phone, countryCode)
+		// Without these notes, Parse would refuse or relabel the phone.
+		if isDigits(phone.ShortCode) && (isAfterNumber || !isKnownShortCode(phone.ShortCode, countryCode)) {
+			values[field] += " " + shortCodeNote
+		}
+		if field == FieldPhone && phone.Label != inferLabel(parseNumber(phone.E164, countryCode), l.Kind) {
+			values[field] += " (" + string(phone.Label) + ")"
+		}
 	}
 	return values
 }
@@ -104,18 +112,6 @@ func getPhoneFieldIndex(phone Phone) int {
 		return slices.Index(PhoneFields, FieldPhone)
 	}
 	return slices.Index(PhoneFields, Field(phone.Label))
-}
-
-// formatPhoneEntry adds the notes without which Parse would refuse or relabel the phone.
-func formatPhoneEntry(phone Phone, field Field, kind Kind, countryCode string) string {
-	text := FormatPhone(phone, countryCode)
-	if isDigits(phone.ShortCode) && !isKnownShortCode(phone.ShortCode, countryCode) {
-		text += " " + shortCodeNote
-	}
-	if field == FieldPhone && phone.Label != inferLabel(parseNumber(phone.E164, countryCode), kind) {
-		text += " (" + string(phone.Label) + ")"
-	}
-	return text
 }
 
 // FormatPhone returns the number as people in countryCode write it, with its extension.

@@ -9,6 +9,7 @@ import (
 )
 
 var (
+	digitGroupPattern = regexp.MustCompile(`\d+`)
 	// Letters must be capitals, three or more in a row, so that O typed for 0 is not dialled as 6.
 	vanityNumberPattern = regexp.MustCompile(`^\+?\d{3,}(?:[A-Z]{3,}\d*)+$`)
 	// libphonenumber dropped the Mexican prefixes that were abolished in 2019.
@@ -67,6 +68,18 @@ func (n *fullNumber) isValid() bool {
 
 func (n *fullNumber) isPossible() bool {
 	return phonenumbers.IsPossibleNumberWithReason(n.parsed) == phonenumbers.IS_POSSIBLE
+}
+
+// hasForeignGrouping reports whether text lacks the leading zero of n for another reason than a
+// numeric cell: such a cell has no separators, or has its first one after the area code.
+func (n *fullNumber) hasForeignGrouping(text string) bool {
+	digits := RemoveSeparators(text)
+	if digits == text || n.parsed.GetCountryCode() == phonenumbers.NANPA_COUNTRY_CODE ||
+		digits != phonenumbers.GetNationalSignificantNumber(n.parsed) {
+		return false
+	}
+	areaCode, hasZero := strings.CutPrefix(digitGroupPattern.FindString(phonenumbers.Format(n.parsed, phonenumbers.NATIONAL)), "0")
+	return hasZero && digitGroupPattern.FindString(text) != areaCode
 }
 
 // hasUsualLength reports whether n is as long as a mobile number of countryCode.

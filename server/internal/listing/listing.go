@@ -37,6 +37,14 @@ const (
 	LabelOther  Label = "other"
 )
 
+// GetDefaultLabel returns the label of a fixed-line number that was typed without one.
+func (k Kind) GetDefaultLabel() Label {
+	if k == KindBusiness {
+		return LabelWork
+	}
+	return LabelHome
+}
+
 // Phone has either E164 or ShortCode. The JSON names are the columns of listing_phones.
 type Phone struct {
 	E164      string `json:"e164,omitempty"`

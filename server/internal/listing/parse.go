@@ -39,10 +39,14 @@ func Parse(values Values, countryCode string) (*Listing, []Problem) {
 	return parsed, p.problems
 }
 
-// NormalizeText returns l with its text as Parse would read it. The phones are shared with l.
+// NormalizeText returns a copy of l with its text as Parse would read it, or unchanged if Parse
+// would refuse it. The phones are shared with l.
 func NormalizeText(l *Listing, countryCode string) *Listing {
 	p := &parser{values: formatFields(l), countryCode: countryCode}
 	normalized := p.parseFields()
+	if HasError(p.problems) {
+		return new(*l)
+	}
 	normalized.ID, normalized.Phones = l.ID, l.Phones
 	return normalized
 }

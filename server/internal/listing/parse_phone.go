@@ -52,6 +52,11 @@ func (p *parser) parsePhone(field Field, entry phoneEntry, kind Kind) (Phone, bo
 
 // parseShortCode requires evidence, because a truncated number or a postal code looks the same.
 func (p *parser) parseShortCode(field Field, entry phoneEntry) string {
+	if entry.isAfterNumber && !entry.isShortCode {
+		p.reject(field, entry.text, "could be an extension. Write the whole number before each extension "+
+			"or, if it is dialled on its own, "+Quote(entry.number+" "+shortCodeNote)+".")
+		return ""
+	}
 	if entry.isShortCode || isKnownShortCode(entry.number, p.countryCode) {
 		return entry.number
 	}
@@ -79,6 +84,9 @@ func (p *parser) parseFullNumber(field Field, entry phoneEntry) *fullNumber {
 		p.reject(field, entry.text, roundedNumberReason)
 	case number == nil:
 		p.reject(field, entry.text, notANumberReason)
+	case number.hasForeignGrouping(entry.number):
+		p.reject(field, entry.text, "does not start with an area code of "+p.countryCode+
+			". Start it with 0, or with + and its country code.")
 	case number.isValid():
 		if strings.ContainsFunc(entry.number, unicode.IsLetter) {
 			p.warn(field, entry.text, "has letters, and was read as "+number.format(p.countryCode)+".")
@@ -102,12 +110,8 @@ func isZeroFilled(text string) bool {
 
 // inferLabel labels a number of FieldPhone. number is nil for a short code.
 func inferLabel(number *fullNumber, kind Kind) Label {
-	switch {
-	case number != nil && number.numberType == phonenumbers.MOBILE:
+	if number != nil && number.numberType == phonenumbers.MOBILE {
 		return LabelMobile
-	case kind == KindBusiness:
-		return LabelWork
-	default:
-		return LabelHome
 	}
+	return kind.GetDefaultLabel()
 }

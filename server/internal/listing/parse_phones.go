@@ -47,16 +47,18 @@ type phoneEntry struct {
 	label       Label
 	isShortCode bool
 	unusedWords []string
+	// isAfterNumber is true for each entry of a line but the first.
+	isAfterNumber bool
 }
 
 func (p *parser) parsePhones(kind Kind) []Phone {
 	var phones []Phone
 	for _, field := range PhoneFields {
-		for _, text := range p.splitPhoneEntries(field) {
+		for _, entry := range p.readPhoneEntries(field) {
 			if len(phones) > MaxPhoneCount || p.hasErrorIn(field) {
 				break
 			}
-			phone, ok := p.parsePhone(field, readPhoneEntry(text), kind)
+			phone, ok := p.parsePhone(field, entry, kind)
 			if ok && !slices.ContainsFunc(phones, func(other Phone) bool {
 				return other.Number() == phone.Number() && other.Extension == phone.Extension
 			}) {
@@ -71,32 +73,42 @@ func (p *parser) parsePhones(kind Kind) []Phone {
 	return phones
 }
 
-// splitPhoneEntries returns the text of each number in the field.
-func (p *parser) splitPhoneEntries(field Field) []string {
+func (p *parser) readPhoneEntries(field Field) []phoneEntry {
 	const maxDigitCountPerPhone = 25
 	text := p.parseMultilineText(field)
 	if countDigits(text) > MaxPhoneCount*maxDigitCountPerPhone {
 		p.addError(field, "", tooManyPhonesMessage)
 		return nil
 	}
-	var entries []string
+	var entries []phoneEntry
 	for line := range strings.Lines(text) {
 		line = restoreNumber(strings.TrimSpace(line))
 		if isRoundedNumber(line) {
 			p.reject(field, line, roundedNumberReason)
 			continue
 		}
-		parts := []string{line}
-		if strings.ContainsAny(line, ",;|&") || strings.ContainsFunc(line, unicode.IsLetter) {
-			parts = entrySeparatorPattern.Split(extensionSeparatorPattern.ReplaceAllString(line, " $1"), -1)
-		}
-		for _, part := range parts {
-			if part = strings.TrimSpace(part); !isPlaceholder(part) {
-				entries = append(entries, p.splitAdjacentNumbers(part)...)
-			}
+		for index, part := range p.splitPhoneLine(line) {
+			entry := readPhoneEntry(part)
+			entry.isAfterNumber = index > 0
+			entries = append(entries, entry)
 		}
 	}
 	return entries
+}
+
+// splitPhoneLine returns the text of each number in line.
+func (p *parser) splitPhoneLine(line string) []string {
+	parts := []string{line}
+	if strings.ContainsAny(line, ",;|&") || strings.ContainsFunc(line, unicode.IsLetter) {
+		parts = entrySeparatorPattern.Split(extensionSeparatorPattern.ReplaceAllString(line, " $1"), -1)
+	}
+	var numbers []string
+	for _, part := range parts {
+		if part = strings.TrimSpace(part); !isPlaceholder(part) {
+			numbers = append(numbers, p.splitAdjacentNumbers(part)...)
+		}
+	}
+	return numbers
 }
 
 // splitAdjacentNumbers splits at slashes and spaces, which also occur inside one number

@@ -88,6 +88,8 @@ func TestParseReadsNumbersAsOfficesTypeThem(t *testing.T) {
 		{"IL", "1221", "1221"},
 		{"IL", "'02־555־0170", "+97225550170"},
 		{"IL", "972525550184", "+972525550184"},
+		{"IL", "52-555-0184", "+972525550184"},
+		{"IL", "02-5550101; 101 (short code)", "+97225550101 101"},
 		{"IL", "25550170", "+97225550170"},
 		{"GB", "2079460116", "+442079460116"},
 		{"BE", "03/555.01.19", "+3235550119"},
@@ -113,6 +115,10 @@ func TestParseRefusesNumbersThatCannotBeReadSafely(t *testing.T) {
 		{"IL", "972526000000", "Format the column as Text"},
 		{"IL", "718-555-0101", "starts with +"},
 		{"US", "052-555-0181", "starts with +"},
+		{"GB", "(718) 555-0101", "does not start with an area code"},
+		{"IL", "5371234-02", "does not start with an area code"},
+		{"IL", "02-5550101 שלוחה 101, 102", "could be an extension"},
+		{"IL", "02-5550101,101", "could be an extension"},
 		{"US", "555-0180", "area code"},
 		{"US", "845-555-0101/2", "not a valid number"},
 		{"US", "845-555-O178", "not a phone number"},
@@ -190,6 +196,7 @@ func TestFormatWritesPhonesThatParseReadsBack(t *testing.T) {
 		"Canadian number":    {{E164: "+15145550104", Label: "home", IsPrimary: true}},
 		"unassigned range":   {{E164: "+447700900117", Label: "mobile", IsPrimary: true}},
 		"unknown short code": {{ShortCode: "1221", Extension: "2", Label: "other", IsPrimary: true}},
+		"second short code":  {{E164: "+18455550101", Label: "work", IsPrimary: true}, {ShortCode: "911", Label: "work"}},
 		"star code":          {{ShortCode: "*2700", Label: "work", IsPrimary: true}},
 	} {
 		t.Run(name, func(t *testing.T) {

@@ -1,7 +1,6 @@
 package listing
 
 import (
-	"regexp"
 	"strings"
 	"unicode"
 
@@ -9,15 +8,6 @@ import (
 )
 
 const maxQuotedLength = 60
-
-var privacyWordPattern = regexp.MustCompile(
-	`(?i)listed|not list|privat|privacy|confidential|publi[sc]|hide|hidden|suppress|opt.?out|ex.?directory|` +
-		`חסוי|לפרסם|פרסום|הסתר|להסתיר|מוסתר`)
-
-// MentionsPrivacy reports whether text may ask to withhold something, so that ignoring it is unsafe.
-func MentionsPrivacy(text string) bool {
-	return privacyWordPattern.MatchString(text)
-}
 
 // CleanText returns text on one line, in NFC, without invisible characters or repeated spaces.
 func CleanText(text string) string {

@@ -12,7 +12,8 @@ import (
 type header struct {
 	record
 	// fields has an entry for each cell; "" marks an unused column.
-	fields []listing.Field
+	fields             []listing.Field
+	isLastNameAppended bool
 }
 
 func newHeader(row record) *header {
@@ -23,7 +24,33 @@ func newHeader(row record) *header {
 			fields[index] = findField(cell)
 		}
 	}
-	return &header{record: row, fields: fields}
+	result := &header{record: row, fields: fields}
+	result.resolveAmbiguousColumns()
+	return result
+}
+
+// resolveAmbiguousColumns reads the headers whose meaning depends on their neighbours: בית is a
+// home number or a house number, and פרטי is a first name or "private".
+func (h *header) resolveAmbiguousColumns() {
+	isStreetName := func(index int) bool {
+		return index >= 0 && slices.Contains([]string{"רחוב", "street", "streetname"}, foldHeader(h.getCell(index)))
+	}
+	for index, cell := range h.cells {
+		switch name := foldHeader(cell); {
+		case slices.Contains([]string{"בית", "מס", "מספר", "no", "number"}, name) && (isStreetName(index-1) || isStreetName(index+1)):
+			h.fields[index] = fieldHouseNumber
+		case name == "פרטי" && h.hasColumn(listing.FieldLastName) && !h.hasColumn(listing.FieldName, fieldFirstName):
+			h.fields[index] = fieldFirstName
+		}
+	}
+}
+
+// getField returns "" for an unused column, also beyond the last header.
+func (h *header) getField(index int) listing.Field {
+	if index < len(h.fields) {
+		return h.fields[index]
+	}
+	return ""
 }
 
 func (h *header) hasColumn(fields ...listing.Field) bool {
@@ -37,6 +64,9 @@ func (h *header) hasRequiredColumns() bool {
 // listFields returns the listing fields that the columns supply.
 func (h *header) listFields() map[listing.Field]bool {
 	fields := map[listing.Field]bool{listing.FieldName: true}
+	if h.hasColumn(addressFields...) {
+		fields[listing.FieldStreet] = true
+	}
 	for _, field := range listing.TemplateFields {
 		if h.hasColumn(field) {
 			fields[field] = true
@@ -51,9 +81,9 @@ func (h *header) validate() []Problem {
 	for index, field := range h.fields {
 		problem := Problem{Row: h.number, Column: h.describeColumn(index)}
 		switch firstIndex := slices.Index(h.fields, field); {
-		case field == "" && listing.MentionsPrivacy(h.cells[index]):
+		case field == "" && listing.MentionsConsent(h.cells[index]):
 			problem.Message = "This column may say what must not be published, so it cannot be ignored. " +
-				"Head it “unlisted” or “hide_address”, with “yes” for those who asked; otherwise delete it."
+				"Head it “unlisted” or “hide_address”, with “yes” for those who asked; otherwise rename or delete it."
 		case field != "" && firstIndex != index && !slices.Contains(listing.PhoneFields, field):
 			problem.Message = fmt.Sprintf("Column %s also holds “%s”. Delete or rename one of them.",
 				h.describeColumn(firstIndex), field)
@@ -69,7 +99,7 @@ func (h *header) validate() []Problem {
 func (h *header) findUnusedColumns(records []record) []string {
 	var columns []string
 	for index := range maxColumnCount {
-		if index < len(h.fields) && h.fields[index] != "" {
+		if h.getField(index) != "" {
 			continue
 		}
 		hasValue := func(row record) bool { return index < len(row.cells) && !isBlank(row.cells[index]) }

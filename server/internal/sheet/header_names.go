@@ -20,7 +20,7 @@ var headerNamesByField = map[listing.Field]string{
 	listing.FieldID:   "id, external id, listing id, member id, record id, family id, member number, מזהה, קוד, מספר חבר",
 	listing.FieldKind: "kind, type, listing type, סוג, סוג רשומה",
 	listing.FieldName: "name, names, full name, display name, listing name, שם, שם מלא",
-	fieldFirstName:    "first name, first names, first, given name, forename, שם פרטי, פרטי",
+	fieldFirstName:    "first name, first names, first, given name, forename, שם פרטי",
 	fieldCompany: "company, company name, business name, organisation, organization, " +
 		"שם העסק, שם עסק, חברה, שם החברה, ארגון",
 	listing.FieldLastName:   "last name, last, surname, family name, family, שם משפחה, שם המשפחה, משפחה",
@@ -68,16 +68,19 @@ func indexNames(namesByField map[listing.Field]string) map[string]listing.Field 
 	fieldByName := map[string]listing.Field{}
 	for field, names := range namesByField {
 		for name := range strings.SplitSeq(names, ",") {
-			fieldByName[strings.Join(listing.FoldWords(name), "")] = field
+			fieldByName[foldHeader(name)] = field
 		}
 	}
 	return fieldByName
 }
 
+func foldHeader(text string) string {
+	return strings.Join(listing.FoldWords(text), "")
+}
+
 // findField returns the field that headerText names, or "".
 func findField(headerText string) listing.Field {
-	words := listing.FoldWords(headerText)
-	name := strings.Join(words, "")
+	name := foldHeader(headerText)
 	if field, ok := fieldByHeaderName[name]; ok {
 		return field
 	}
@@ -85,7 +88,7 @@ func findField(headerText string) listing.Field {
 	if name == "business" || name == "עסק" {
 		return ""
 	}
-	return findPhoneField(words)
+	return findPhoneField(listing.FoldWords(headerText))
 }
 
 func findPhoneField(words []string) listing.Field {

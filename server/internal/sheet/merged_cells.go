@@ -76,9 +76,7 @@ func (t *table) fillDown(firstCell, lastCell string) (filledCount int, err error
 		return 0, nil
 	}
 	for index := firstIndex + 1; index < len(t.records) && t.records[index].number <= lastRow; index++ {
-		row := &t.records[index]
-		row.cells = append(row.cells, make([]string, max(0, columnNumber-len(row.cells)))...)
-		row.cells[columnNumber-1] = t.records[firstIndex].cells[columnNumber-1]
+		t.records[index].setCell(columnNumber-1, t.records[firstIndex].cells[columnNumber-1])
 		filledCount++
 	}
 	return filledCount, nil

@@ -2,9 +2,7 @@ package sheet
 
 import (
 	"fmt"
-	"runtime"
 	"slices"
-	"sync"
 
 	"kolkehila.app/server/internal/listing"
 )
@@ -12,12 +10,7 @@ import (
 // batchRowCount bounds the work that is wasted after MaxProblemCount errors.
 const batchRowCount = 2000
 
-type parsedRow struct {
-	listing  *listing.Listing
-	problems []listing.Problem
-}
-
-func parseTable(source *table, countryCode string) *Sheet {
+func parseTable(source *table, countryCode string, drafts []*listing.Listing) *Sheet {
 	if source.header == nil {
 		return &Sheet{Errors: []Problem{{Message: missingHeaderMessage}}}
 	}
@@ -28,23 +21,18 @@ func parseTable(source *table, countryCode string) *Sheet {
 	for _, problem := range slices.Concat(source.header.validate(), source.errors) {
 		result.addError(problem)
 	}
-	for _, problem := range source.warnings {
+	for _, problem := range slices.Concat(source.header.checkFirstNames(source.records), source.warnings) {
 		result.addWarning(problem)
 	}
 	if len(source.records) == 0 && len(result.Errors) == 0 {
 		result.addError(Problem{Message: "The file has column headings but no listings below them."})
 	}
-	if source.header.hasFirstNamesUnderName(source.records) {
-		nameIndex := slices.Index(source.header.fields, listing.FieldName)
-		source.header.fields[nameIndex] = fieldFirstName
-		result.addWarning(Problem{Row: source.header.number, Column: source.header.describeColumn(nameIndex),
-			Message: "This column seems to hold first names, so the last name is added to each."})
-	}
 
+	parser := newRowParser(source.header, countryCode, drafts)
 	duplicates := duplicateFinder{rowByID: map[string]int{}, rowByNameAndPhone: map[string]int{}}
 	for batch := range slices.Chunk(source.records, batchRowCount) {
-		for index, parsed := range parseRows(source.header, batch, countryCode) {
-			if !listing.HasError(parsed.problems) {
+		for index, parsed := range parser.parseRows(batch) {
+			if !parsed.hasError() {
 				parsed.problems = append(parsed.problems, duplicates.check(batch[index].number, parsed.listing)...)
 			}
 			result.addRow(source.header, batch[index], parsed)
@@ -57,24 +45,6 @@ func parseTable(source *table, countryCode string) *Sheet {
 	return result
 }
 
-// parseRows uses every core, because validating phone numbers is most of an import's time.
-func parseRows(columns *header, records []record, countryCode string) []parsedRow {
-	rows := make([]parsedRow, len(records))
-	workerCount := runtime.GOMAXPROCS(0)
-	var workers sync.WaitGroup
-	for workerIndex := range workerCount {
-		workers.Go(func() {
-			for index := workerIndex; index < len(records); index += workerCount {
-				values, warnings := columns.readValues(records[index], countryCode)
-				parsed, problems := listing.Parse(values, countryCode)
-				rows[index] = parsedRow{listing: parsed, problems: append(problems, warnings...)}
-			}
-		})
-	}
-	workers.Wait()
-	return rows
-}
-
 func (s *Sheet) addRow(columns *header, source record, parsed parsedRow) {
 	for _, problem := range parsed.problems {
 		if problem.IsWarning {
@@ -83,7 +53,10 @@ func (s *Sheet) addRow(columns *header, source record, parsed parsedRow) {
 			s.addError(columns.locateProblem(source, problem))
 		}
 	}
-	if !listing.HasError(parsed.problems) {
+	if parsed.privacyError != nil {
+		s.addError(*parsed.privacyError)
+	}
+	if !parsed.hasError() {
 		s.Rows = append(s.Rows, Row{Number: source.number, Listing: parsed.listing})
 	}
 }
@@ -100,6 +73,9 @@ func (f duplicateFinder) check(rowNumber int, parsed *listing.Listing) []listing
 			"%s is also the id of row %d. Give each row its own id.", listing.Quote(parsed.ExternalID), firstRow)}}
 	}
 	f.rowByID[parsed.ExternalID] = rowNumber
+	if len(parsed.Phones) == 0 {
+		return nil
+	}
 
 	key := parsed.DisplayName + "\n" + parsed.Phones[0].Number() + "\n" + parsed.Phones[0].Extension
 	if firstRow, ok := f.rowByNameAndPhone[key]; ok {

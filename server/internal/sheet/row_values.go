@@ -2,7 +2,6 @@ package sheet
 
 import (
 	"cmp"
-	"regexp"
 	"slices"
 	"strings"
 	"unicode"
@@ -20,9 +19,6 @@ var sourceFieldsByField = map[listing.Field][]listing.Field{
 // Countries that write the house number after the street.
 var streetFirstCountries = []string{"IL", "BE", "CH", "AR", "MX", "DE", "AT", "NL", "BR", "IT", "ES"}
 
-// A workbook stores a date as a day count, and Excel writes it to CSV as 12-Mar.
-var convertedDatePattern = regexp.MustCompile(`^(?:[34]\d{4}|\d{1,2}-\pL{3}|\pL{3}-\d{2})$`)
-
 // readValues assembles the fields of one listing. Numbers of one field keep their column order.
 func (h *header) readValues(row record, countryCode string) (listing.Values, []listing.Problem) {
 	values := make(listing.Values, len(h.fields))
@@ -31,30 +27,18 @@ func (h *header) readValues(row record, countryCode string) (listing.Values, []l
 			values[field] = joinParts("\n", values[field], strings.TrimSpace(cell))
 		}
 	}
-	warnings := findConvertedDates(values)
+	problems := checkConvertedCells(values)
 	values[listing.FieldStreet] = assembleStreet(values, countryCode)
 	if doubt := h.chooseName(values); doubt != "" {
 		message := doubt + " It is listed as " + listing.Quote(values[listing.FieldName]) + "."
-		warnings = append(warnings, listing.Problem{Field: listing.FieldName, Message: message, IsWarning: true})
+		problems = append(problems, listing.Problem{Field: listing.FieldName, Message: message, IsWarning: true})
 	}
-	return values, warnings
-}
-
-// findConvertedDates warns about text such as the house number 12/3 that Excel took for a date.
-func findConvertedDates(values listing.Values) []listing.Problem {
-	var warnings []listing.Problem
-	for _, field := range []listing.Field{listing.FieldStreet, fieldHouseNumber, fieldApartment, listing.FieldDetails} {
-		if text := values[field]; convertedDatePattern.MatchString(text) {
-			warnings = append(warnings, listing.Problem{Field: field, IsWarning: true, Message: listing.Quote(text) +
-				" may have been turned into a date. If so, format the column as Text and type it again."})
-		}
-	}
-	return warnings
+	return values, problems
 }
 
 // chooseName sets the name in values. It returns why the editor should check it, or "".
 func (h *header) chooseName(values listing.Values) (doubt string) {
-	personName, companyName := assemblePersonName(values), values[fieldCompany]
+	personName, companyName := h.assemblePersonName(values), values[fieldCompany]
 	isNameEmpty := h.hasColumn(listing.FieldName) && values[listing.FieldName]+values[fieldFirstName]+companyName == ""
 	values[listing.FieldName] = cmp.Or(personName, values[listing.FieldHebrewName])
 	if companyName != "" && (personName == "" || listing.IsBusiness(values)) {
@@ -71,7 +55,7 @@ func (h *header) chooseName(values listing.Values) (doubt string) {
 	}
 }
 
-func assemblePersonName(values listing.Values) string {
+func (h *header) assemblePersonName(values listing.Values) string {
 	name, firstName := values[listing.FieldName], values[fieldFirstName]
 	switch {
 	case name == "":
@@ -79,6 +63,8 @@ func assemblePersonName(values listing.Values) string {
 	case values[listing.FieldLastName] == "" && firstName != "" && !containsWords(name, firstName):
 		// Beside "First name", a column headed "Name" holds the family name.
 		return firstName + " " + name
+	case h.isLastNameAppended && !containsWords(name, values[listing.FieldLastName]):
+		return name + " " + values[listing.FieldLastName]
 	default:
 		return name
 	}
@@ -86,8 +72,8 @@ func assemblePersonName(values listing.Values) string {
 
 func assembleStreet(values listing.Values, countryCode string) string {
 	street, houseNumber, apartment := values[listing.FieldStreet], values[fieldHouseNumber], values[fieldApartment]
-	if street == "" {
-		return ""
+	if street == "" && houseNumber == "" {
+		return apartment
 	}
 	if slices.Contains(streetFirstCountries, countryCode) {
 		street = joinParts(" ", street, houseNumber)
@@ -104,26 +90,31 @@ func assembleStreet(values listing.Values, countryCode string) string {
 	}
 }
 
-// hasFirstNamesUnderName reports whether the name column never includes the last name beside it.
-func (h *header) hasFirstNamesUnderName(records []record) bool {
+// checkFirstNames returns a warning if most names lack the last name beside them. It then sets
+// isLastNameAppended, except for the template, where "name" is the whole name by definition.
+func (h *header) checkFirstNames(records []record) []Problem {
 	nameIndex, lastNameIndex := slices.Index(h.fields, listing.FieldName), slices.Index(h.fields, listing.FieldLastName)
-	// In the template, "name" is the whole name by definition.
-	if nameIndex < 0 || lastNameIndex < 0 || h.hasColumn(fieldFirstName) ||
-		h.cells[lastNameIndex] == string(listing.FieldLastName) {
-		return false
+	if nameIndex < 0 || lastNameIndex < 0 || h.hasColumn(fieldFirstName) {
+		return nil
 	}
-	hasPair := false
+	pairCount, firstNameCount := 0, 0
 	for _, row := range records {
-		name, lastName := row.getCell(nameIndex), row.getCell(lastNameIndex)
-		if isBlank(name) || isBlank(lastName) {
-			continue
+		if name, lastName := row.getCell(nameIndex), row.getCell(lastNameIndex); !isBlank(name) && !isBlank(lastName) {
+			pairCount++
+			if !containsWords(name, lastName) {
+				firstNameCount++
+			}
 		}
-		if containsWords(name, lastName) {
-			return false
-		}
-		hasPair = true
 	}
-	return hasPair
+	if 2*firstNameCount < pairCount || firstNameCount == 0 {
+		return nil
+	}
+	h.isLastNameAppended = h.cells[lastNameIndex] != string(listing.FieldLastName)
+	message := "This column seems to hold first names only. To have the last name added, head it “first name”."
+	if h.isLastNameAppended {
+		message = "This column seems to hold first names, so the last name is added where it is missing."
+	}
+	return []Problem{{Row: h.number, Column: h.describeColumn(nameIndex), Message: message}}
 }
 
 func containsWords(text, part string) bool {

@@ -70,11 +70,17 @@ type Sheet struct {
 
 // Parse reads a CSV or XLSX file, told apart by content. National numbers belong to countryCode.
 func Parse(content []byte, countryCode string) *Sheet {
+	return ParseWithDrafts(content, countryCode, nil)
+}
+
+// ParseWithDrafts also accepts each row that is the unchanged export of one of drafts, because psql
+// accepts values that a spreadsheet may not introduce.
+func ParseWithDrafts(content []byte, countryCode string, drafts []*listing.Listing) *Sheet {
 	source, problem := readTable(content)
 	if problem != nil {
 		return &Sheet{Errors: []Problem{*problem}}
 	}
-	return parseTable(source, countryCode)
+	return parseTable(source, countryCode, drafts)
 }
 
 func readTable(content []byte) (*table, *Problem) {

@@ -81,23 +81,24 @@ func TestParseGivesTheCleanResultForVariantsOfACSVFile(t *testing.T) {
 
 func TestParseNamesTheRowTheColumnAndTheCause(t *testing.T) {
 	for name, testCase := range map[string]struct{ content, expected string }{
-		"rounded number":     {"name,Cell 1,Cell 2\n\nA,8455550101,9.72526E+11", "Row 3, column C (Cell 2): “9.72526E+11” was rounded"},
-		"Windows-1255 value": {"phone,name\n8455550101,\xe3\xe5\xe3", "Row 2, column B (name): The text is not Unicode"},
-		"Windows-1255 title": {"\xf9\xed,\xe8\xec\xf4\xe5\xef\n", "Row 1, column A: The text is not Unicode"},
-		"after a line break": {"name,phone,details\nA,8455550101,\"1\n2\"\n,8455550102,", "Row 3, column A (name): There is no name"},
-		"duplicate id":       {"id,name,phone\n7,A,8455550101\n7,B,8455550102", "Row 3, column A (id): “7” is also the id of row 2"},
-		"unquoted delimiter": {"phone,name,city\n8455550101,Rosen, Dovid,\n8455550102,B,", "Row 2: There are 4 cells but 3 headings"},
-		"unclosed quote":     {"phone,name\n8455550101,\"A\n8455550102,B\n", "Row 2, column B (name): A quotation mark opens"},
-		"duplicate column":   {"name,phone,City,Town\nA,8455550101,B,C", "Row 1, column D (Town): Column C (City) also holds"},
-		"privacy column":     {"name,phone,OK to publish\nA,8455550101,no", "Row 1, column C (OK to publish): This column may say"},
-		"row above header":   {"Adler,845-555-0102\nname,phone\nRosen,8455550101", "Row 1: This row has a phone number but is above"},
-		"no header":          {"Adler,845-555-0102", "No row of column headings was found"},
-		"no listings":        {"name,phone\n", "no listings below them"},
-		"empty file":         {"", "The file is empty"},
-		"too many rows":      {"name,phone\n" + strings.Repeat("A,911\n", sheet.MaxRowCount+1), "more than 200,000 rows"},
-		"too many bytes":     {strings.Repeat("\n", sheet.MaxFileBytes+1), "larger than 50 MB"},
-		"legacy Excel":       {"\xd0\xcf\x11\xe0\xa1\xb1\x1a\xe1", "Save it as .xlsx"},
-		"damaged workbook":   {"PK\x03\x04", "is not an Excel workbook"},
+		"rounded number":        {"name,Cell 1,Cell 2\n\nA,8455550101,9.72526E+11", "Row 3, column C (Cell 2): “9.72526E+11” was rounded"},
+		"Windows-1255 value":    {"phone,name\n8455550101,\xe3\xe5\xe3", "Row 2, column B (name): The text is not Unicode"},
+		"Windows-1255 title":    {"\xf9\xed,\xe8\xec\xf4\xe5\xef\n", "Row 1, column A: The text is not Unicode"},
+		"after a line break":    {"name,phone,details\nA,8455550101,\"1\n2\"\n,8455550102,", "Row 3, column A (name): There is no name"},
+		"duplicate id":          {"id,name,phone\n7,A,8455550101\n7,B,8455550102", "Row 3, column A (id): “7” is also the id of row 2"},
+		"unquoted delimiter":    {"phone,name,city\n8455550101,Rosen, Dovid,\n8455550102,B,", "Row 2: There are 4 cells but 3 headings"},
+		"unclosed quote":        {"phone,name\n8455550101,\"A\n8455550102,B\n", "Row 2, column B (name): A quotation mark opens"},
+		"duplicate column":      {"name,phone,City,Town\nA,8455550101,B,C", "Row 1, column D (Town): Column C (City) also holds"},
+		"privacy column":        {"name,phone,OK to publish\nA,8455550101,no", "Row 1, column C (OK to publish): This column may say"},
+		"row above header":      {"Adler,845-555-0102\nname,phone\nRosen,8455550101", "Row 1: This row has a phone number but is above"},
+		"phone as house number": {"שם,רחוב,בית,נייד\nא,יפו,8455550101,8455550102", "Row 2, column C (בית): “8455550101” is not a house number"},
+		"no header":             {"Adler,845-555-0102", "No row of column headings was found"},
+		"no listings":           {"name,phone\n", "no listings below them"},
+		"empty file":            {"", "The file is empty"},
+		"too many rows":         {"name,phone\n" + strings.Repeat("A,911\n", sheet.MaxRowCount+1), "more than 200,000 rows"},
+		"too many bytes":        {strings.Repeat("\n", sheet.MaxFileBytes+1), "larger than 50 MB"},
+		"legacy Excel":          {"\xd0\xcf\x11\xe0\xa1\xb1\x1a\xe1", "Save it as .xlsx"},
+		"damaged workbook":      {"PK\x03\x04", "is not an Excel workbook"},
 	} {
 		t.Run(name, func(t *testing.T) {
 			assert.Contains(t, parseFirstError(t, testCase.content), testCase.expected)
@@ -107,11 +108,13 @@ func TestParseNamesTheRowTheColumnAndTheCause(t *testing.T) {
 
 func TestParseAssemblesTheName(t *testing.T) {
 	for name, testCase := range map[string]struct{ content, expected string }{
-		"first and last name":    {"Last Name,First Name,Tel\nRosen,Dovid,8455550101", "Dovid Rosen"},
-		"first names under name": {"משפחה,שם,טלפון\nרוזן,דוד,8455550101", "דוד רוזן"},
-		"last names under name":  {"Name,First name,Tel\nRosen,Dovid,8455550101", "Dovid Rosen"},
-		"template headers":       {"name,last_name,phone\nThe Rebbetzin,Rosen,8455550101", "The Rebbetzin"},
-		"company with a contact": {"Company,Name,Category,Tel\nSeven Grains,Dovid,Bakery,8455550101", "Seven Grains"},
+		"first and last name":             {"Last Name,First Name,Tel\nRosen,Dovid,8455550101", "Dovid Rosen"},
+		"first names under name":          {"משפחה,שם,טלפון\nרוזן,דוד,8455550101", "דוד רוזן"},
+		"a first name equals a last name": {"משפחה,שם,טלפון\nרוזן,דוד,8455550101\nלוי,לוי יצחק,8455550102", "דוד רוזן"},
+		"short Hebrew headers":            {"משפחה,פרטי,טלפון\nרוזן,דוד,8455550101", "דוד רוזן"},
+		"last names under name":           {"Name,First name,Tel\nRosen,Dovid,8455550101", "Dovid Rosen"},
+		"template headers":                {"name,last_name,phone\nThe Rebbetzin,Rosen,8455550101", "The Rebbetzin"},
+		"company with a contact":          {"Company,Name,Category,Tel\nSeven Grains,Dovid,Bakery,8455550101", "Seven Grains"},
 	} {
 		t.Run(name, func(t *testing.T) {
 			assert.Equal(t, testCase.expected, parseListings(t, testCase.content, "US")[0].DisplayName)
@@ -124,6 +127,28 @@ func TestParseAssemblesTheStreetInTheCountrysOrder(t *testing.T) {
 
 	assert.Equal(t, "18 Alder #2", parseListings(t, content, "US")[0].Street)
 	assert.Equal(t, "Alder 18/2", parseListings(t, content, "IL")[0].Street)
+}
+
+func TestParseReadsAHouseNumberBesideTheStreet(t *testing.T) {
+	assert.Equal(t, "יפו 101/2", parseListings(t, "שם,רחוב,בית,דירה,נייד\nדוד,יפו,101,2,0525550110", "IL")[0].Street)
+}
+
+func TestParseKeepsAnAddressThatHasNoStreetName(t *testing.T) {
+	listings := parseListings(t, "name,phone,street,house no,address 2\nA,8455550101,,112,\nB,8455550102,,,12 Elm St", "US")
+
+	assert.Equal(t, []string{"112", "12 Elm St"}, []string{listings[0].Street, listings[1].Street})
+}
+
+func TestParseWarnsAboutValuesThatMayBeIncomplete(t *testing.T) {
+	for content, expected := range map[string]string{
+		"name,last_name,phone\nDovid,Rosen,8455550101": "seems to hold first names only",
+		"name,phone,details\nA,8455550101,0.375":       "a date or a time",
+	} {
+		warnings := sheet.Parse([]byte(content), "US").Warnings
+
+		require.Len(t, warnings, 1)
+		assert.Contains(t, warnings[0].Message, expected)
+	}
 }
 
 func TestParseReadsSeveralPhoneColumns(t *testing.T) {

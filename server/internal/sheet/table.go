@@ -3,6 +3,8 @@ package sheet
 import (
 	"fmt"
 	"slices"
+
+	"kolkehila.app/server/internal/listing"
 )
 
 const missingHeaderMessage = "No row of column headings was found. " +
@@ -23,11 +25,18 @@ func (r record) getCell(columnIndex int) string {
 	return ""
 }
 
+func (r *record) setCell(columnIndex int, cell string) {
+	r.cells = append(r.cells, make([]string, max(0, columnIndex+1-len(r.cells)))...)
+	r.cells[columnIndex] = cell
+	r.cellCount = max(r.cellCount, len(r.cells))
+}
+
 // table collects the header and the data rows of a file, in either format.
 type table struct {
 	// header is nil until a row has both a name column and a phone column.
 	header        *header
 	titleRowCount int
+	lastTitleRow  record
 	// textBytes is bounded, because many cells of a small workbook can refer to one long string.
 	textBytes int
 	records   []record
@@ -68,7 +77,7 @@ func (t *table) addRow(number int, cells []string) *Problem {
 
 func (t *table) addTitleOrHeader(row record) *Problem {
 	if candidate := newHeader(row); candidate.hasRequiredColumns() {
-		t.header = candidate
+		t.header = newHeader(fillFromRowAbove(row, t.lastTitleRow))
 		return nil
 	}
 	// A listing that was sorted above the header must not be dropped as a title.
@@ -77,10 +86,22 @@ func (t *table) addTitleOrHeader(row record) *Problem {
 			"the column headings. Move it below them, or delete it."})
 	}
 	t.titleRowCount++
+	t.lastTitleRow = row
 	if t.titleRowCount > maxTitleRowCount {
 		return &Problem{Message: missingHeaderMessage}
 	}
 	return nil
+}
+
+// fillFromRowAbove completes the lower row of a two-row header, in which a header that is merged
+// over both rows leaves a blank. A lone cell above is a title, unless it is about privacy.
+func fillFromRowAbove(row, above record) record {
+	for index, cell := range above.cells {
+		if above.number == row.number-1 && isBlank(row.getCell(index)) && (len(above.cells) > 1 || listing.MentionsPrivacy(cell)) {
+			row.setCell(index, cell)
+		}
+	}
+	return row
 }
 
 // isPhoneLike reports whether cell is only digits and separators, with more digits than a date.
