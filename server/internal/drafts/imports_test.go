@@ -85,14 +85,15 @@ func TestImportReportsAddedChangedRemovedAndUnchanged(t *testing.T) {
 func TestImportKeepsListingIDs(t *testing.T) {
 	f := newFixture(t)
 	for name, testCase := range map[string]struct{ content, newName string }{
-		"same id and last name only":   {header + "1,David Rosen,8455550199,2 Elm", "David Rosen"},
-		"same id and number only":      {header + "1,דוד רוזן,8455550101,2 Elm", "דוד רוזן"},
-		"no id column":                 {"name,phone\nLeah Gross,8455550102\nDovid Rosen,8455550101", "Dovid Rosen"},
-		"renumbered rows":              {header + "1,Leah Gross,8455550102\n2,Dovid Rosen,8455550101", "Dovid Rosen"},
-		"no id, new number":            {header + ",Dovid Rosen,8455550199,1 Oak", "Dovid Rosen"},
-		"no id, corrected name":        {header + ",David Rosen,8455550101,1 Oak", "David Rosen"},
-		"no id, last name first":       {header + ",\"ROSEN, Dovid\",8455550199,2 Elm", "ROSEN, Dovid"},
-		"a relative shares the number": {header + ",Sara Rosen,8455550101,1 Oak\n,Dovid Rosen,8455550101", "Dovid Rosen"},
+		"same id and last name only":       {header + "1,David Rosen,8455550199,2 Elm", "David Rosen"},
+		"same id and number only":          {header + "1,דוד רוזן,8455550101,2 Elm", "דוד רוזן"},
+		"no id column":                     {"name,phone\nLeah Gross,8455550102\nDovid Rosen,8455550101", "Dovid Rosen"},
+		"renumbered rows":                  {header + "1,Leah Gross,8455550102\n2,Dovid Rosen,8455550101", "Dovid Rosen"},
+		"no id, new number":                {header + ",Dovid Rosen,8455550199,1 Oak", "Dovid Rosen"},
+		"no id, a spouse and a new number": {header + ",Dovid & Sara Rosen,8455550199,1 Oak", "Dovid & Sara Rosen"},
+		"no id, corrected name":            {header + ",David Rosen,8455550101,1 Oak", "David Rosen"},
+		"no id, last name first":           {header + ",\"ROSEN, Dovid\",8455550199,2 Elm", "ROSEN, Dovid"},
+		"a relative shares the number":     {header + ",Sara Rosen,8455550101,1 Oak\n,Dovid Rosen,8455550101", "Dovid Rosen"},
 	} {
 		t.Run(name, func(t *testing.T) {
 			f.reset(t)

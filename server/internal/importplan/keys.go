@@ -40,9 +40,17 @@ func (i *identity) listPhoneAndStreetKeys() []string {
 }
 
 func (i *identity) listPhoneAndNameWordKeys() []string {
+	return i.addEachNameWord(i.numbers...)
+}
+
+func (i *identity) listStreetAndNameWordKeys() []string {
+	return i.addEachNameWord(i.street)
+}
+
+func (i *identity) addEachNameWord(values ...string) []string {
 	var keys []string
 	for _, word := range i.nameWords {
-		keys = append(keys, addPrefix(word, i.numbers...)...)
+		keys = append(keys, addPrefix(word, values...)...)
 	}
 	return keys
 }

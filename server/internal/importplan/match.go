@@ -26,7 +26,10 @@ func matchIdentities(rows, candidates []*identity, countryCode string) {
 	// These recognise a corrected name and a family that moved, where only one reading is possible.
 	current := slices.DeleteFunc(slices.Clone(candidates), func(candidate *identity) bool { return candidate.isFormer })
 	for _, listKeys := range []keyFunction{
-		(*identity).listPhoneAndNameWordKeys, (*identity).listPhoneAndStreetKeys, (*identity).listNameKeys,
+		(*identity).listPhoneAndNameWordKeys,
+		(*identity).listPhoneAndStreetKeys,
+		(*identity).listStreetAndNameWordKeys,
+		(*identity).listNameKeys,
 	} {
 		matchUniquePairs(rows, current, listKeys)
 		matchUniquePairs(rows, candidates, listKeys)
