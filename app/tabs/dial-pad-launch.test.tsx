@@ -29,6 +29,7 @@ describe('when the database fails to open', () => {
     jest.spyOn(console, 'warn').mockImplementation();
     const app = await createTestApp({ dependencies: { sqlite: UNAVAILABLE_SQLITE } });
     render(<MainRoot services={app.services} />);
+    await screen.findByRole('button', { name: 'Call' });
     return app;
   }
 
