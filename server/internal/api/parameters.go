@@ -2,18 +2,14 @@ package api
 
 import (
 	"fmt"
-	"regexp"
 
 	"github.com/gofiber/fiber/v2"
+
+	"kolkehila.app/server/internal/openapi"
 )
 
-// The generated code checks only the types of parameters, not these limits of openapi.yaml.
-const (
-	maxCommunityIDLength = 64
-	maxCommunityCount    = 200
-)
-
-var communityIDPattern = regexp.MustCompile(`^[a-z0-9]+(-[a-z0-9]+)*$`)
+// The generated code checks only the types of parameters, not the limits of openapi.yaml.
+const maxCommunityCount = 200
 
 // validateCommunityIDs returns a 400 error that names parameterName.
 func validateCommunityIDs(parameterName string, communityIDs ...string) error {
@@ -23,10 +19,10 @@ func validateCommunityIDs(parameterName string, communityIDs ...string) error {
 			parameterName, maxCommunityCount, len(communityIDs)))
 	}
 	for _, communityID := range communityIDs {
-		if len(communityID) > maxCommunityIDLength || !communityIDPattern.MatchString(communityID) {
+		if !openapi.IsCommunityID(communityID) {
 			return fiber.NewError(fiber.StatusBadRequest, fmt.Sprintf(
 				"Invalid parameter %s: expected a community id of at most %d lower-case letters, digits and hyphens, received %q",
-				parameterName, maxCommunityIDLength, communityID))
+				parameterName, openapi.MaxCommunityIDLength, communityID))
 		}
 	}
 	return nil

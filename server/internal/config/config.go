@@ -38,7 +38,7 @@ func LoadServer() (Server, error) {
 	if err != nil {
 		return Server{}, err
 	}
-	server.CORSOrigins, err = parseList(server.CORSOrigins, isOrigin)
+	server.CORSOrigins, err = parseList(server.CORSOrigins, IsOrigin)
 	if err != nil {
 		return Server{}, fmt.Errorf("CORS_ORIGINS must list origins such as https://example.org: %w", err)
 	}
@@ -69,7 +69,8 @@ func parseList(items []string, isValid func(string) bool) ([]string, error) {
 	return trimmedItems, nil
 }
 
-func isOrigin(text string) bool {
+// IsOrigin reports whether text is a scheme and a host, such as https://example.org.
+func IsOrigin(text string) bool {
 	origin, err := url.Parse(text)
 	if err != nil || origin.Host == "" || strings.Contains(origin.Host, "*") {
 		return false
