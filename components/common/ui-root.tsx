@@ -1,9 +1,8 @@
 import { StatusBar } from 'expo-status-bar';
-import { useMemo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { ThemeProvider as PaperThemeProvider, useTheme as usePaperTheme } from 'react-native-paper';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { DirectionView } from '@/components/ui/direction-view';
@@ -25,21 +24,6 @@ function ThemedWindow({ children }: { children: ReactNode }): ReactNode {
   const { palette, colors } = useTheme();
   const isRootInFront = useIsRootInFront();
 
-  const baseTheme = usePaperTheme();
-  const paperTheme = useMemo(() => ({ ...baseTheme, colors: { ...baseTheme.colors, ...colors, outlineVariant: colors.divider } }), [baseTheme, colors]);
-
-  return (
-    <PaperThemeProvider theme={paperTheme}>
-      {isRootInFront && <StatusBar style={palette === 'light' ? 'dark' : 'light'} />}
-      <DirectionView
-        direction={i18n.dir()}
-        style={[styles.fill, { backgroundColor: colors.background }]}
-      >
-        <SheetOverlayContext value={TOAST_HOST}>{children}</SheetOverlayContext>
-        {TOAST_HOST}
-      </DirectionView>
-    </PaperThemeProvider>
-  );
 }
 
 interface UiRootProps {

@@ -1,5 +1,6 @@
 import { useMemo, type ReactNode } from 'react';
 import { useColorScheme, useWindowDimensions } from 'react-native';
+import { ThemeProvider as PaperThemeProvider, useTheme as usePaperTheme } from 'react-native-paper';
 
 import {
   COMPACT_HEIGHT_LIMIT,
@@ -34,5 +35,9 @@ export function ThemeProvider({ palette: fixedPalette, children }: ThemeProvider
     [palette, isCompact, isLargeText],
   );
 
-  return <ThemeContext value={theme}>{children}</ThemeContext>;
+  const { colors } = theme;
+  const baseTheme = usePaperTheme();
+  const paperTheme = useMemo(() => ({ ...baseTheme, colors: { ...baseTheme.colors, ...colors, outlineVariant: colors.divider } }), [baseTheme, colors]);
+
+  return <ThemeContext value={theme}><PaperThemeProvider theme={paperTheme}>{children}</PaperThemeProvider></ThemeContext>;
 }

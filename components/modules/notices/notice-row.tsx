@@ -88,5 +88,5 @@ const styles = StyleSheet.create({
   },
   lines: { flex: 1, gap: SPACING.xs },
   unreadDot: { position: 'absolute', top: SPACING.xs, end: 0 },
-  divider: { marginTop: SPACING.md },
+  divider: { marginTop: SPACING.md, top: StyleSheet.hairlineWidth },
 });

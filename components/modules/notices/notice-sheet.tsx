@@ -25,7 +25,7 @@ export function NoticeSheet({ notice, onClose }: { notice?: Notice; onClose(): v
       {notice && (
         <Gutter gap={SPACING.lg}>
           <NoticeLabel notice={notice} />
-          <Banner icon="calendar-outline" message={formatNoticeDates(notice, language)} />
+          <Banner icon="calendar-outline" message={formatNoticeDates(notice, language, '\n')} />
           {!!notice.body && <AppText selectable>{notice.body}</AppText>}
           <AppText variant="caption" color="textSecondary">
             {t('notices.published', {
