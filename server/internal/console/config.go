@@ -3,11 +3,11 @@ package console
 import (
 	"errors"
 	"fmt"
-	"net/url"
 	"strings"
 
 	"github.com/caarlos0/env/v11"
 
+	"kolkehila.app/server/internal/config"
 	"kolkehila.app/server/internal/mail"
 )
 
@@ -28,24 +28,23 @@ func (c Config) HasMail() bool {
 
 // LoadConfig returns an error that names the first invalid environment variable.
 func LoadConfig() (Config, error) {
-	config, err := env.ParseAs[Config]()
-	if err != nil || config.JWTSecret == "" {
+	settings, err := env.ParseAs[Config]()
+	if err != nil || settings.JWTSecret == "" {
 		return Config{}, err
 	}
-	if len(config.JWTSecret) < minSecretBytes {
+	if len(settings.JWTSecret) < minSecretBytes {
 		return Config{}, fmt.Errorf("JWT_SECRET must have at least %d bytes; create one with: openssl rand -hex 32", minSecretBytes)
 	}
-	if config.PublicURL == "" {
+	if settings.PublicURL == "" {
 		// Anyone can request a reset e-mail, so its link must not be built from the Host header.
-		if config.HasMail() {
+		if settings.HasMail() {
 			return Config{}, errors.New("PUBLIC_URL must be set when SMTP_URL and REDIS_URL are, for the links in e-mail")
 		}
-		return config, nil
+		return settings, nil
 	}
-	config.PublicURL = strings.TrimSuffix(config.PublicURL, "/")
-	origin, err := url.Parse(config.PublicURL)
-	if err != nil || (config.PublicURL != "https://"+origin.Host && config.PublicURL != "http://"+origin.Host) {
-		return Config{}, fmt.Errorf("PUBLIC_URL must be an origin such as https://example.org; received %q", config.PublicURL)
+	settings.PublicURL = strings.TrimSuffix(settings.PublicURL, "/")
+	if !config.IsOrigin(settings.PublicURL) {
+		return Config{}, fmt.Errorf("PUBLIC_URL must be an origin such as https://example.org; received %q", settings.PublicURL)
 	}
-	return config, nil
+	return settings, nil
 }
