@@ -9,7 +9,11 @@ import { DirectionView } from '@/components/ui/direction-view';
 import { SheetOverlayContext } from '@/components/ui/sheet';
 import { ThemeProvider } from '@/components/ui/theme-provider';
 import { HapticsContext } from '@/hooks/use-haptics';
-import { IsRootInFrontContext, useIsRootInFront, useRootResumption } from '@/hooks/use-is-root-in-front';
+import {
+  IsRootInFrontContext,
+  useIsRootInFront,
+  useRootResumption,
+} from '@/hooks/use-is-root-in-front';
 import { useTheme } from '@/hooks/use-theme';
 import { ToastContext, useRootToastStore } from '@/hooks/use-toast';
 import type { CallDependencies } from '@/types/dependencies.types';
@@ -24,6 +28,18 @@ function ThemedWindow({ children }: { children: ReactNode }): ReactNode {
   const { palette, colors } = useTheme();
   const isRootInFront = useIsRootInFront();
 
+  return (
+    <>
+      {isRootInFront && <StatusBar style={palette === 'light' ? 'dark' : 'light'} />}
+      <DirectionView
+        direction={i18n.dir()}
+        style={[styles.fill, { backgroundColor: colors.background }]}
+      >
+        <SheetOverlayContext value={TOAST_HOST}>{children}</SheetOverlayContext>
+        {TOAST_HOST}
+      </DirectionView>
+    </>
+  );
 }
 
 interface UiRootProps {
@@ -39,11 +55,13 @@ export function UiRoot({ name, dependencies, children }: UiRootProps): ReactNode
   return (
     <GestureHandlerRootView style={styles.fill}>
       {/* Without initial metrics, the first frame is empty. */}
-<SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <HapticsContext value={dependencies.haptics}>
           <ToastContext value={toastStore}>
             <ThemeProvider palette={name === 'call' ? 'call' : undefined}>
-              <IsRootInFrontContext value={isInFront}><ThemedWindow>{children}</ThemedWindow></IsRootInFrontContext>
+              <IsRootInFrontContext value={isInFront}>
+                <ThemedWindow>{children}</ThemedWindow>
+              </IsRootInFrontContext>
             </ThemeProvider>
           </ToastContext>
         </HapticsContext>
