@@ -91,3 +91,15 @@ test('lists the calls when the database cannot be opened', async () => {
 
   expect(getCalls()).toHaveLength(RECENTS_PAGE_SIZE);
 });
+
+test('is loading again while it retries after a failure', async () => {
+  jest.spyOn(console, 'warn').mockImplementation();
+  const { list, phone } = await createList();
+  phone.telecom.store.setState({ failingMethods: ['queryCallLog'] });
+  await list.reloadPages();
+
+  const retry = list.reloadPages();
+
+  expect(list.store.getState().status).toBe('loading');
+  await retry;
+});

@@ -88,6 +88,7 @@ export function createRecentsList({ callLog, callerId }: RecentsListOptions): Re
   }
 
   function reloadPages(): Promise<void> {
+    if (store.getState().status === 'failed') store.setState({ status: 'loading' });
     queuedReload ??= enqueueLoad(() => {
       queuedReload = null;
       const callCount = Math.max(getLoadedCalls(selectedFilter).length, RECENTS_PAGE_SIZE);
