@@ -62,13 +62,20 @@ function readControls(page) {
 }
 
 for (const [screenName, openScreen] of Object.entries(SCREENS)) {
-  test(`every control of ${screenName} has a role, a label and a 48 dp target`, async ({ page, openApp }) => {
+  test(`every control of ${screenName} has a role, a label and a 48 dp target`, async ({
+    page,
+    openApp,
+  }) => {
     await openApp();
     await openScreen(page);
 
     const controls = await readControls(page);
 
     expect(controls).not.toEqual([]);
-    expect(controls.filter(({ role, name, size }) => !role || !/[\p{L}\d*#]/u.test(name) || size < MIN_TARGET_DP)).toEqual([]);
+    expect(
+      controls.filter(
+        ({ role, name, size }) => !role || !/[\p{L}\d*#]/u.test(name) || size < MIN_TARGET_DP,
+      ),
+    ).toEqual([]);
   });
 }

@@ -43,7 +43,11 @@ async function exerciseEveryFeature(page) {
   await page.getByText('Your directory is up to date').waitFor();
 }
 
-test('only community ids leave a phone that has contacts and call history', async ({ page, openApp, server }) => {
+test('only community ids leave a phone that has contacts and call history', async ({
+  page,
+  openApp,
+  server,
+}) => {
   const requests = [];
   const socketUrls = [];
   const sentFrames = [];
@@ -62,7 +66,9 @@ test('only community ids leave a phone that has contacts and call history', asyn
 
   expect({
     requestLines: new Set(requests.map((request) => `${request.method()} ${request.url()}`)),
-    customHeaders: requests.flatMap((request) => Object.keys(request.headers())).filter((name) => !BROWSER_HEADER.test(name)),
+    customHeaders: requests
+      .flatMap((request) => Object.keys(request.headers()))
+      .filter((name) => !BROWSER_HEADER.test(name)),
     socketUrls: new Set(socketUrls),
     sentFrames,
   }).toEqual({

@@ -16,7 +16,9 @@ export function useIsRootInFront(): boolean {
 export function useRootResumption(telecom: TelecomModule, name: RootName): boolean {
   const [isInFront, setIsInFront] = useState(true);
   useEffect(() => {
-    const subscription = telecom.addListener('onRootResumed', ({ resumedRoots }) => setIsInFront(resumedRoots.includes(name)));
+    const subscription = telecom.addListener('onRootResumed', ({ resumedRoots }) =>
+      setIsInFront(resumedRoots.includes(name)),
+    );
     return () => subscription.remove();
   }, [name, telecom]);
   return isInFront;

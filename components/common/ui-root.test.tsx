@@ -12,7 +12,11 @@ import '@/locales/i18n';
 import { UiRoot } from './ui-root';
 
 function Root({ children }) {
-  return <UiRoot name="main" dependencies={createFakePhone()}>{children}</UiRoot>;
+  return (
+    <UiRoot name="main" dependencies={createFakePhone()}>
+      {children}
+    </UiRoot>
+  );
 }
 
 function ToastButton({ action }) {

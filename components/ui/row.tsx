@@ -60,9 +60,7 @@ export function Row({
   const marginHorizontal = useOwnGutter() - OVERHANG;
   const minHeight = isCompact ? Math.min(SIZES.row[size], SIZES.row.compact) : SIZES.row[size];
   const contentStyle = [styles.content, { minHeight, paddingEnd: action ? 0 : OVERHANG }];
-  const divider = hasDivider && (
-    <Divider style={styles.divider} />
-  );
+  const divider = hasDivider && <Divider style={styles.divider} />;
 
   const content = (
     <>

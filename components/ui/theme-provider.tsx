@@ -37,7 +37,17 @@ export function ThemeProvider({ palette: fixedPalette, children }: ThemeProvider
 
   const { colors } = theme;
   const baseTheme = usePaperTheme();
-  const paperTheme = useMemo(() => ({ ...baseTheme, colors: { ...baseTheme.colors, ...colors, outlineVariant: colors.divider } }), [baseTheme, colors]);
+  const paperTheme = useMemo(
+    () => ({
+      ...baseTheme,
+      colors: { ...baseTheme.colors, ...colors, outlineVariant: colors.divider },
+    }),
+    [baseTheme, colors],
+  );
 
-  return <ThemeContext value={theme}><PaperThemeProvider theme={paperTheme}>{children}</PaperThemeProvider></ThemeContext>;
+  return (
+    <ThemeContext value={theme}>
+      <PaperThemeProvider theme={paperTheme}>{children}</PaperThemeProvider>
+    </ThemeContext>
+  );
 }

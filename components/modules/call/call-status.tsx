@@ -19,7 +19,13 @@ const UNANSWERED_STATUSES: Partial<Record<DisconnectCause, 'missed' | 'declined'
 
 function StatusText({ children }: { children: string }): ReactNode {
   return (
-    <AppText accessibilityLiveRegion="polite" {...STATUS_TEXT} weight={600} color="textSecondary" isCentered>
+    <AppText
+      accessibilityLiveRegion="polite"
+      {...STATUS_TEXT}
+      weight={600}
+      color="textSecondary"
+      isCentered
+    >
       {children}
     </AppText>
   );

@@ -37,25 +37,26 @@ export function RecentsList({ items, filter, onEndReached }: RecentsListProps): 
   const deleteGroup = useCallback(
     (group: CallGroup) => {
       setRevealedKey(null);
-closeRow(group.key);
-deleteCalls(group.calls);
-},
-[closeRow, deleteCalls],
+      closeRow(group.key);
+      deleteCalls(group.calls);
+    },
+    [closeRow, deleteCalls],
   );
 
   const renderItem = useCallback<ListRenderItem<RecentsItem>>(
     ({ item }) => {
-if (item.type === 'day') return <DayHeader dayStartMs={item.dayStartMs} />;
-if (item.key === closingKey) return <ClosingGap />;
-return (
+      if (item.type === 'day') return <DayHeader dayStartMs={item.dayStartMs} />;
+      if (item.key === closingKey) return <ClosingGap />;
+      return (
         <RecentsRow
           group={item}
           isRevealed={item.key === revealedKey}
           onReveal={setRevealedKey}
           onShowOptions={setSelectedGroup}
           onDelete={deleteGroup}
-        />);
-},
+        />
+      );
+    },
     [closingKey, deleteGroup, revealedKey],
   );
 
