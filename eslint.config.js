@@ -66,7 +66,7 @@ function createImportRule(directory, allowedLayers, extraPatterns = []) {
 }
 
 module.exports = defineConfig([
-  { ignores: ['android', 'dist', '.cache', '**/.expo', '**/target', 'types/api.generated.ts'] },
+  { ignores: ['android', '**/dist', '.cache', '**/.expo', '**/target', 'types/api.generated.ts'] },
   expoConfig,
   {
     files: ['**/*.ts', '**/*.tsx'],
