@@ -14,6 +14,7 @@ import { emulateFontScale } from './preview/font-scale';
 import { forwardKeyboardToPhone } from './preview/hardware-keys';
 import { Preview } from './preview/preview';
 import { createPreviewPhone } from './preview/preview-phone';
+import { emulateWindowMetrics } from './preview/window-metrics';
 import type { FakePhone } from './stand-ins/fake-phone';
 import { createWasmSqlite } from './stand-ins/wasm-sqlite';
 
@@ -31,6 +32,7 @@ if (!apiUrl) throw new Error('set EXPO_PUBLIC_API_URL or the "api" query paramet
 enableScreens();
 
 const fontScale = Number(parameters.get('fontScale') ?? 1);
+emulateWindowMetrics(fontScale);
 if (fontScale !== 1) emulateFontScale(fontScale);
 
 globalThis.phone = createPreviewPhone();

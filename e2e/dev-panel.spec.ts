@@ -22,3 +22,14 @@ for (const width of [360, 1280]) {
     expect(panel.x >= app.x + app.width || panel.y >= app.y + app.height).toBe(true);
   });
 }
+
+test('a call has the portrait layout in a wide window', async ({ page, openApp }) => {
+  await page.setViewportSize({ width: 1280, height: 800 });
+  await openApp({ hasDevPanel: true });
+
+  await page.getByRole('button', { name: 'Monsey listing' }).click();
+
+  const app = await page.locator('#root').boundingBox();
+  const declineButton = await page.getByRole('button', { name: /^Decline/ }).boundingBox();
+  expect(declineButton.x).toBeLessThan(app.x + app.width / 2);
+});

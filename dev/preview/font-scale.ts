@@ -1,4 +1,4 @@
-import { Dimensions, type TextProps } from 'react-native';
+import type { TextProps } from 'react-native';
 
 interface Fiber {
   return: Fiber | null;
@@ -30,8 +30,6 @@ export function emulateFontScale(fontScale: number): void {
     }
   }
 
-  Dimensions.get('window').fontScale = fontScale;
-  Dimensions.addEventListener('change', ({ window }) => (window.fontScale = fontScale));
   new MutationObserver(scaleText).observe(document.body, {
     subtree: true,
     childList: true,

@@ -98,3 +98,13 @@ test('two calls', async ({ page, openApp, captureScreen, t }) => {
   await pressButton(page, t('call.actions.manage'));
   await captureScreen('two-calls-participants');
 });
+
+test('a call in landscape', async ({ page, openApp, captureScreen, t }) => {
+  await page.setViewportSize({ width: 720, height: 360 });
+  await openApp();
+  await ringInstead(page, '+18455550142');
+  await captureScreen('landscape-incoming');
+
+  await pressButton(page, t('call.actions.answer'));
+  await captureScreen('landscape-in-call');
+});
