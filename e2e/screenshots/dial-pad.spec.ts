@@ -57,7 +57,7 @@ test('typing a number', async ({ page, openApp, captureScreen, t }) => {
 
   await page.getByText('(917) 555-0199').click();
   await captureScreen('dial-pad-number-options');
-  await getDialPadKey(page, t('dialPad.options.pause')).click();
+  await page.getByRole('button', { name: t('dialPad.options.pause') }).click();
 
   await replaceNumber(page, '18005550199,,4410221907#;011972525550191');
   await captureScreen('dial-pad-long-number');
