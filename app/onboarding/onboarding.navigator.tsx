@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 
+import { usePreference } from '@/hooks/use-preference';
 import type { OnboardingParamList } from '@/types/onboarding.types';
 
 import { CommunityPickerScreen } from './community-picker.screen';
@@ -12,8 +13,12 @@ import { WelcomeScreen } from './welcome.screen';
 const Stack = createNativeStackNavigator<OnboardingParamList>();
 
 export function OnboardingNavigator(): ReactNode {
+  const hasCommunity = usePreference('communities').length > 0;
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator
+      initialRouteName={hasCommunity ? 'FirstDownload' : 'Welcome'}
+      screenOptions={{ headerShown: false }}
+    >
       <Stack.Screen name="Welcome" component={WelcomeScreen} />
       <Stack.Screen name="DialerRole" component={DialerRoleScreen} />
       <Stack.Screen name="Permissions" component={PermissionsScreen} />

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
@@ -61,9 +61,16 @@ export function OnboardingStep({
 }: OnboardingStepProps): ReactNode {
   const navigation = useNavigation();
   const { isCompact, isLargeText } = useTheme();
+
+  /** After a restart, the last step is the only one on the stack. */
+  function goBack(): void {
+    if (navigation.canGoBack()) navigation.goBack();
+    else navigation.dispatch(StackActions.replace('Welcome'));
+  }
+
   return (
     <ScrollScreen
-      onBack={navigation.goBack}
+      onBack={goBack}
       trailing={
         <>
           <StepIndicator step={step} />
