@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { runAndSettle } from '@/dev/testing/calls';
 import { pressControl } from '@/dev/testing/press-control';
@@ -24,4 +24,28 @@ test('an open sheet returns after the call screen closes', async () => {
   await runAndSettle(() => telecom.closeCallScreen());
 
   expect(screen.getByText('Paste')).toBeOnTheScreen();
+});
+
+test('a tel: link closes the sheet of the screen that it leaves', async () => {
+  const { phone } = await renderApp({
+    prepare: (app) =>
+      app.phone.telecom.setCallHistory([
+        { number: '+18455550142', type: 'incoming', minutesAgo: 1 },
+      ]),
+  });
+  fireEvent.press(screen.getByRole('tab', { name: 'Recents' }));
+  await pressControl('Options for Dovid Rosenfeld');
+  await screen.findByText('View details');
+
+  await runAndSettle(() =>
+    phone.telecom.launch({ screen: 'dialPad', dialString: 'tel:7185550199' }),
+  );
+
+  await waitFor(() => expect(screen.queryByText('View details')).toBeNull());
+});
+
+test('a restart during the first download returns to that step', async () => {
+  await renderApp({ isFreshInstall: true, preferences: { communities: ['monsey'] } });
+
+  expect(screen.getByRole('button', { name: 'Go to Dial Pad' })).toBeOnTheScreen();
 });

@@ -94,3 +94,27 @@ test('a sheet that is taller than a keypad phone scrolls', async ({ page, openAp
 
   await expect(rows.last()).toBeInViewport({ ratio: 1 });
 });
+
+test('a number typed with an exit code finds its listing', async ({ page, openApp }) => {
+  await openApp({ preferences: { communities: ['antwerp'] } });
+
+  await searchFor(page, '011 32 3 555 0129');
+
+  await expect(page.getByText('Mendel Rozen')).toBeVisible();
+});
+
+test("calling a business on a home's number shows the business", async ({
+  page,
+  openApp,
+  server,
+}) => {
+  server.runSql(`UPDATE listing_phones SET e164 = '+18455550142' WHERE e164 = '+18455550126';
+    SELECT publish_community('monsey');`);
+  await openApp();
+  await searchFor(page, 'golden crust');
+  await selectBusinessSide(page);
+
+  await page.getByRole('button', { name: 'Call Golden Crust Bakery' }).click();
+
+  await expect(page.locator('#call-root').getByText('Golden Crust Bakery')).toBeVisible();
+});

@@ -131,3 +131,12 @@ test('rejects instead of risking a duplicate when the contacts cannot be read', 
 
   await expect(exportListing(bakery)).rejects.toThrow('received failed');
 });
+
+test('creates a contact although another extension of the number is saved', async () => {
+  const { exportListing } = await startApp({
+    contacts: [buildContact('Reception', '+18455550185,1')],
+  });
+  const phones = [{ e164: '+18455550185', extension: '2', label: 'work', isPrimary: true }];
+
+  expect(await exportListing({ ...bakery, phones })).toEqual({ type: 'created' });
+});

@@ -1,6 +1,7 @@
 import { createUserDatabase } from '@/database/user/user-database';
 import type { Dependencies } from '@/types/dependencies.types';
 
+import { createCallRequestsService, type CallRequestsService } from './call-requests.service';
 import { createCallerIdService, type CallerIdService } from './caller-id.service';
 import {
   createBlockedNumbersService,
@@ -42,6 +43,7 @@ export interface Services {
   callerId: CallerIdService;
   callerIdSnapshot: CallerIdSnapshotService;
   callLog: CallLogService;
+  callRequests: CallRequestsService;
   calls: CallsService;
   connectivity: ConnectivityService;
   contactExport: ContactExportService;
@@ -88,6 +90,7 @@ export function createServices(device: Dependencies): Services {
     ...storageLayer,
     blockedNumbers: createBlockedNumbersService(storageLayer),
     callLog: createCallLogService(storageLayer),
+    callRequests: createCallRequestsService(storageLayer),
     contacts: createContactsService(storageLayer),
     telecomConfiguration: createTelecomConfigurationService(storageLayer),
     updates: createUpdatesService(storageLayer),

@@ -1,4 +1,4 @@
-import type { PlaceCallResult, TelecomModule } from '@/types/telecom.types';
+import type { CallerIdentity, PlaceCallResult, TelecomModule } from '@/types/telecom.types';
 import { classifyDialString } from '@/utils/phone/service-code';
 
 /**
@@ -7,7 +7,7 @@ import { classifyDialString } from '@/utils/phone/service-code';
  */
 export interface DialerService {
   /** Dials `dialString` unchanged. */
-  placeCall(dialString: string): Promise<PlaceCallResult>;
+  placeCall(dialString: string, callee?: CallerIdentity | null): Promise<PlaceCallResult>;
   callVoicemail(): Promise<PlaceCallResult>;
   /** The last call since the app started, for when the call log cannot be read. */
   getLastDialString(): string | null;
@@ -20,20 +20,25 @@ interface DialerServiceOptions {
 export function createDialerService({ telecom }: DialerServiceOptions): DialerService {
   let lastDialString: string | null = null;
 
-  async function placeCall(dialString: string): Promise<PlaceCallResult> {
+  async function placeCall(
+    dialString: string,
+    callee: CallerIdentity | null = null,
+  ): Promise<PlaceCallResult> {
     const action = classifyDialString(dialString);
     if (action.type === 'call') {
       lastDialString = dialString;
-      return telecom.placeCall(dialString);
+      return telecom.placeCall(dialString, callee);
     }
 
     const { role } = await telecom.getDialerStatus();
-    if (role !== 'held') return telecom.placeCall(dialString);
+    if (role !== 'held') return telecom.placeCall(dialString, callee);
     if (action.type === 'specialCode') {
       await telecom.sendSpecialCode(action.code);
       return 'requested';
     }
-    return (await telecom.handleMmiCode(dialString)) ? 'requested' : telecom.placeCall(dialString);
+    return (await telecom.handleMmiCode(dialString))
+      ? 'requested'
+      : telecom.placeCall(dialString, callee);
   }
 
   return {

@@ -1,4 +1,5 @@
 import type { ContactAddress, ContactFields, ContactMatch } from './contact.types';
+import type { Listing } from './directory.types';
 
 export interface MapLocation extends ContactAddress {
   lat?: number;
@@ -10,6 +11,8 @@ export interface ContactCard extends ContactFields {
   name: string;
   addresses: MapLocation[];
   photoUri: string | null;
+  /** Undefined for a contact. */
+  listing?: Listing;
 }
 
 /** A contact that already has a listing's primary number. */

@@ -30,7 +30,11 @@ export function CallEndedScreen({ disconnect }: { disconnect: CallDisconnect }):
         <HandsetControl
           type="connect"
           label={t('call.actions.callAgain')}
-          onPress={() => runCommand('place call', (telecom) => telecom.placeCall(redialNumber))}
+          onPress={() =>
+            runCommand('place call', (telecom) =>
+              telecom.placeCall(redialNumber, disconnect.call.caller),
+            )
+          }
         />
       )}
     </CallControlRow>

@@ -27,6 +27,13 @@ const EXIT_ANIMATION = { duration: DURATIONS_MS.sheetExit, easing: Easing.bezier
 /** Drawn above an open sheet, whose window covers the overlays of the root. */
 export const SheetOverlayContext = createContext<ReactNode>(null);
 
+export interface SheetScreen {
+  addListener(type: 'blur', listener: () => void): () => void;
+}
+
+/** The screen that a sheet belongs to. Leaving that screen closes the sheet. */
+export const SheetScreenContext = createContext<SheetScreen | null>(null);
+
 export interface SheetProps {
   isOpen: boolean;
   /** Called on Back, on a tap outside and on a swipe down. It must set `isOpen` to false. */
@@ -121,6 +128,12 @@ export function Sheet(props: SheetProps): ReactNode {
   const overlay = useContext(SheetOverlayContext);
   const presentation = useSheetPresentation(props);
   const isRootInFront = useIsRootInFront();
+  const screen = useContext(SheetScreenContext);
+  const { isOpen, onClose } = props;
+  useEffect(
+    () => (isOpen ? screen?.addListener('blur', onClose) : undefined),
+    [isOpen, onClose, screen],
+  );
   if (!presentation || !isRootInFront) return null;
 
   return (

@@ -1,4 +1,4 @@
-import type { TelecomModule } from '@/types/telecom.types';
+import type { CallerIdentity, TelecomModule } from '@/types/telecom.types';
 import { splitPostDial } from '@/utils/phone/dial-string';
 import { classifyDialString, isServiceCode } from '@/utils/phone/service-code';
 
@@ -11,27 +11,30 @@ type Dialing = Pick<
 >;
 
 export function createFakeDialing(phone: Phone, registry: CallRegistry): Dialing {
-  function startOutgoingCall(number: string | null): void {
+  function startOutgoingCall(number: string | null, callee: CallerIdentity | null): void {
     const { phoneAccounts } = phone.store.getState();
     const selectableAccounts = phoneAccounts.length > 1 ? phoneAccounts : [];
     const state = selectableAccounts.length > 0 ? 'selectingAccount' : 'dialing';
     registry.holdActiveCall();
-    registry.addCall(registry.buildCall({ number, state, selectableAccounts }));
+    const call = registry.buildCall({ number, state, selectableAccounts });
+    registry.addCall(
+      callee && call.caller?.source !== 'contact' ? { ...call, caller: callee } : call,
+    );
   }
 
   return {
-    async placeCall(dialString) {
+    async placeCall(dialString, callee) {
       if (!dialString) throw createTelecomError('ERR_INVALID_ARGUMENT', 'dialString is empty');
       phone.recordRequest(phone.isRoleHeld() ? 'call' : 'externalDialer', dialString);
       if (!phone.isRoleHeld()) return 'openedExternalDialer';
       // The system shows the result of a service code itself.
-      if (!isServiceCode(splitPostDial(dialString).number)) startOutgoingCall(dialString);
+      if (!isServiceCode(splitPostDial(dialString).number)) startOutgoingCall(dialString, callee);
       return 'requested';
     },
     async callVoicemail() {
       phone.recordRequest(phone.isRoleHeld() ? 'voicemail' : 'externalDialer', '');
       if (!phone.isRoleHeld()) return 'openedExternalDialer';
-      startOutgoingCall(null);
+      startOutgoingCall(null, null);
       return 'requested';
     },
     async handleMmiCode(dialString) {

@@ -1,10 +1,9 @@
 import { NavigationContainerRefContext } from '@react-navigation/native';
 import { useContext, useEffect, useEffectEvent, useRef } from 'react';
 
-import { usePlaceCall } from '@/hooks/use-place-call';
 import { usePreference } from '@/hooks/use-preference';
 import { useServices } from '@/hooks/use-services';
-import { focusedNumberStore } from '@/store/focused-number.store';
+import { callKeyStore } from '@/store/call-key.store';
 import type { HardwareKeyEvent } from '@/types/telecom.types';
 
 import { useDialPadKeys } from './use-dial-pad-keys';
@@ -14,14 +13,14 @@ const LETTER_SEQUENCE_TIMEOUT_MS = 1500;
 
 /**
  * Handles a physical keypad in the `main` root: a digit dials from any screen, a letter opens
- * Search, and the Call key calls. Mount it once, inside the `NavigationContainer`.
+ * Search, and the Call key calls the focused or typed number.
+ * Mount it once, inside the `NavigationContainer`.
  */
 export function useHardwareKeys(): void {
   const navigation = useContext(NavigationContainerRefContext);
   const { telecom } = useServices().device;
   const isOnboardingComplete = usePreference('isOnboardingComplete');
   const keys = useDialPadKeys();
-  const placeCall = usePlaceCall();
   const letterSequence = useRef({ text: '', lastKeyAtMs: 0 });
   // A change of tab shows in the current route only after the next render.
   const isDialPadOpening = useRef(false);
@@ -47,15 +46,12 @@ export function useHardwareKeys(): void {
     navigation?.navigate('Tabs', { screen: 'Search', params: { text } }, { pop: true });
   }
 
-  function getFocusedRecentNumber(): string | null {
-    const isRecentsOpen = navigation?.getCurrentRoute()?.name === 'Recents' && !isDialPadOpen();
-    return isRecentsOpen ? focusedNumberStore.getState().number : null;
-  }
-
   function handlePress(event: HardwareKeyEvent): void {
-    const focusedNumber = getFocusedRecentNumber();
-    if (event.type === 'call' && focusedNumber) {
-      placeCall(focusedNumber);
+    const { target } = callKeyStore.getState();
+    // A quick Call key after a digit must not reach a match of the earlier digits.
+    if (event.type !== 'call' && isDialPadOpen()) callKeyStore.setState({ target: null });
+    if (event.type === 'call' && target?.isScreenFocused() && !isDialPadOpening.current) {
+      target.placeCall();
     } else if (event.type === 'letter') {
       if (isOnboardingComplete) openSearch(event.character);
     } else if (event.type === 'backspace') {

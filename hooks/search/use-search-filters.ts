@@ -3,8 +3,10 @@ import { useEffect, useMemo, useState } from 'react';
 
 import { MAX_QUERY_LENGTH } from '@/config/directory-limits';
 import { useCommunityFilter, type CommunityFilterState } from '@/hooks/use-community-filter';
+import { useDeviceRegions } from '@/hooks/use-device-regions';
 import type { ListingKind, SearchRequest } from '@/types/directory.types';
 import type { SearchSuggestion } from '@/types/search.types';
+import { replaceExitCode } from '@/utils/phone/search-number';
 
 const DEBOUNCE_MS = 100;
 
@@ -40,7 +42,10 @@ function useDebouncedText(text: string): string {
 }
 
 export function useSearchFilters(typedText: string): SearchFilters {
-  const text = useDebouncedText(typedText.trim().slice(0, MAX_QUERY_LENGTH));
+  const [homeRegion = null] = useDeviceRegions();
+  const text = useDebouncedText(
+    replaceExitCode(typedText.trim().slice(0, MAX_QUERY_LENGTH), homeRegion),
+  );
   const [{ kind, businessType }, setCategory] = useState<
     Pick<SearchRequest, 'kind' | 'businessType'>
   >({ kind: 'residential' });

@@ -11,7 +11,7 @@ import type {
 } from '@/types/call-log.types';
 import type { AppLifecycle, Unsubscribe } from '@/types/device.types';
 import type { TelecomModule } from '@/types/telecom.types';
-import { getFilterTypes, toCallLogEntry } from '@/utils/calls/call-log-entry';
+import { getCallbackNumber, getFilterTypes, toCallLogEntry } from '@/utils/calls/call-log-entry';
 import { isSameNumber } from '@/utils/calls/same-number';
 import { runDetached } from '@/utils/report-error';
 import { createSerialQueue } from '@/utils/serial-queue';
@@ -110,7 +110,10 @@ export function createCallLogService({
 
   async function getLastDialedNumber(): Promise<string | null> {
     const { entries } = await getPage({ filter: 'outgoing', limit: LAST_DIALED_QUERY_LIMIT });
-    return entries.find((entry) => entry.number && isVisible(entry))?.number ?? null;
+    const entry = entries.find((candidate) => candidate.number && isVisible(candidate));
+    return entry
+      ? getCallbackNumber(entry, regions.store.getState().deviceRegions[0] ?? null)
+      : null;
   }
 
   function markEntriesDeleted(entryIds: string[], isDeleted: boolean): void {

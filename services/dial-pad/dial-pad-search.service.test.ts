@@ -128,3 +128,12 @@ test('still finds contacts when the database fails to open', async () => {
 
   expect(rows).toEqual(['contact Miriam Adler']);
 });
+
+test('keeps a listing whose extension differs from that of a contact', async () => {
+  const rows = await findRows(
+    { contacts: [buildContact('Reception', '845-555-0186,9')] },
+    '5550186',
+  );
+
+  expect(rows).toEqual(['contact Reception', 'listing Dr. Yosef Brandler']);
+});

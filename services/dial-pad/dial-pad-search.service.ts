@@ -7,10 +7,10 @@ import type { PreferencesService } from '@/services/preferences.service';
 import type { RegionsService } from '@/services/regions.service';
 import type { RecentNumber } from '@/types/call-log.types';
 import type { DialPadMatch, DialPadResult } from '@/types/dial-pad.types';
+import { getCallbackNumber } from '@/utils/calls/call-log-entry';
 import { toCallerMatch } from '@/utils/dial-pad/caller-match';
 import { concatWithinLimit, removeDuplicateNumbers } from '@/utils/dial-pad/merge-matches';
 import { extractDigits } from '@/utils/phone/dial-string';
-import { toE164 } from '@/utils/phone/match-number';
 import { reportError } from '@/utils/report-error';
 
 const SOURCE_ORDER = ['contact', 'listing', 'recent'] as const;
@@ -54,12 +54,10 @@ export function createDialPadSearchService({
   }
 
   function toRecentMatch({ number, region, startedAtMs }: RecentNumber): DialPadMatch {
-    // A national number that was logged in another country would reach someone else from here.
-    const foreignNumber = region && region !== regions.getHomeRegion() && toE164(number, [region]);
     return {
       key: `recent:${region}:${number}`,
       source: 'recent',
-      number: foreignNumber || number,
+      number: getCallbackNumber({ number, region }, regions.getHomeRegion()) ?? number,
       caller: null,
       matchedBy: 'number',
       lastCalledAtMs: startedAtMs,

@@ -90,3 +90,33 @@ test('refuses a long pasted text without searching it', async () => {
 
   expect(dialPad.enterNumber('*'.repeat(1_000_000))).toBe('tooLong');
 });
+
+test.each([
+  ['רבי עקיבא 101, 03-555-0142', '035550142'],
+  ['Route 911, 845-555-0142', '8455550142'],
+  ['Monsey, NY 10952 (845) 555-0142', '8455550142'],
+  ['845-555-0142 / 845-555-0143', '8455550142'],
+  ['Call 845-555-0142 24/7', '8455550142'],
+  ['*845-555-0142*', '8455550142'],
+  ['Office: 845-555-0142, ext. 12', '8455550142,12'],
+  ['845-555-0161,,3,4410#', '8455550161,,3,4410#'],
+  ['1-800-FLOWERS', '18003569377'],
+])('enters the pasted text %s as %s', async (text, expectedField) => {
+  const { dialPad, getField } = await createDialPad('');
+
+  dialPad.enterNumber(text);
+
+  expect(getField()).toBe(expectedField);
+});
+
+test('recalls a national number that was dialled abroad with its country code', async () => {
+  const { phone, services } = await createTestApp();
+  phone.telecom.setCallHistory([
+    { number: '025550134', type: 'outgoing', minutesAgo: 1, region: 'IL' },
+  ]);
+  await services.permissions.refreshStatuses();
+
+  await services.dialPad.pressCall();
+
+  expect(services.dialPad.store.getState().dialString).toBe('+97225550134');
+});

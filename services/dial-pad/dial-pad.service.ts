@@ -1,12 +1,16 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import type { CallRequestsService } from '@/services/call-requests.service';
 import type { CallLogService } from '@/services/calls/call-log.service';
 import type { DialerService } from '@/services/dialer.service';
 import type { PreferencesService } from '@/services/preferences.service';
 import type { RegionsService } from '@/services/regions.service';
+import type { Listing } from '@/types/directory.types';
+import type { CallRequest } from '@/types/phone.types';
 import type { KeypadDigit, TelecomModule } from '@/types/telecom.types';
 import { getLongPressAction } from '@/utils/dial-pad/long-press';
 import { PAUSE_CHARACTER, toDialString, WAIT_CHARACTER } from '@/utils/phone/dial-string';
+import { findPastedNumber } from '@/utils/phone/pasted-number';
 import { runDetached } from '@/utils/report-error';
 
 /** Enough for a calling card: an access number, a PIN and a foreign number, with pauses. */
@@ -33,6 +37,8 @@ export interface DialPadService {
   enterNumber(text: string): EntryResult;
   /** Like `enterNumber`, in an emptied field. */
   replaceNumber(text: string): EntryResult;
+  /** Fills the field with a saved, logged or listed `number`, chosen from `listing` if there is one. */
+  chooseNumber(number: string, listing?: Listing): void;
   deleteLastCharacter(): void;
   clearNumber(): void;
   /**
@@ -45,6 +51,7 @@ export interface DialPadService {
 
 interface DialPadServiceOptions {
   callLog: Pick<CallLogService, 'getLastDialedNumber'>;
+  callRequests: CallRequestsService;
   dialer: DialerService;
   preferences: Pick<PreferencesService, 'store'>;
   regions: Pick<RegionsService, 'getHomeRegion'>;
@@ -53,14 +60,17 @@ interface DialPadServiceOptions {
 
 export function createDialPadService({
   callLog,
+  callRequests,
   dialer,
   preferences,
   regions,
   telecom,
 }: DialPadServiceOptions): DialPadService {
   const store = createStore<DialPadState>(() => ({ dialString: '', unassignedDigit: null }));
+  let chosenRequest: CallRequest | null = null;
 
   function setDialString(dialString: string): void {
+    chosenRequest = null;
     store.setState({ dialString });
   }
 
@@ -73,7 +83,8 @@ export function createDialPadService({
 
   function enterNumber(text: string): EntryResult {
     if (text.length > MAX_PASTED_TEXT_LENGTH) return 'tooLong';
-    const dialString = toDialString(text, regions.getHomeRegion());
+    const region = regions.getHomeRegion();
+    const dialString = toDialString(findPastedNumber(text, region), region);
     return dialString ? appendText(dialString) : 'noNumber';
   }
 
@@ -89,7 +100,7 @@ export function createDialPadService({
   async function callSpeedDial(digit: KeypadDigit): Promise<void> {
     const { speedDial, isOnboardingComplete } = preferences.store.getState();
     const entry = speedDial.find((candidate) => candidate.digit === digit);
-    if (entry) await dialer.placeCall(entry.dialString);
+    if (entry) await dialer.placeCall(callRequests.createRequest(entry.dialString).dialString);
     else if (isOnboardingComplete) store.setState({ unassignedDigit: digit });
     else pressKey(digit);
   }
@@ -110,17 +121,18 @@ export function createDialPadService({
   async function recallLastNumber(): Promise<'recalled' | 'noLastNumber'> {
     const number = (await callLog.getLastDialedNumber()) ?? dialer.getLastDialString();
     if (!number) return 'noLastNumber';
-    if (store.getState().dialString === '') enterNumber(number);
+    if (store.getState().dialString === '') setDialString(toDialString(number) ?? '');
     return 'recalled';
   }
 
   async function pressCall(): Promise<'called' | 'recalled' | 'noLastNumber'> {
     const { dialString } = store.getState();
     if (dialString === '') return recallLastNumber();
+    const callee = chosenRequest?.callee;
     // Clearing first keeps a double tap from placing two calls.
     setDialString('');
     try {
-      await dialer.placeCall(dialString);
+      await dialer.placeCall(dialString, callee);
       return 'called';
     } catch (error) {
       setDialString(dialString);
@@ -137,6 +149,10 @@ export function createDialPadService({
     replaceNumber(text) {
       setDialString('');
       return enterNumber(text);
+    },
+    chooseNumber(number, listing) {
+      chosenRequest = callRequests.createRequest(number, listing);
+      store.setState({ dialString: chosenRequest.dialString });
     },
     deleteLastCharacter: () => setDialString(store.getState().dialString.slice(0, -1)),
     clearNumber: () => setDialString(''),

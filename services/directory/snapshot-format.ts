@@ -1,7 +1,8 @@
 import type { ListedNumber } from '@/database/directory/number.queries';
 import type { Community } from '@/types/directory.types';
 import type { Language, Preferences } from '@/types/preferences.types';
-import { getAddressLine, getCommunityName, getListingName } from '@/utils/listing/listing-text';
+import { toCallerIdentity } from '@/utils/listing/caller-identity';
+import { getCommunityName } from '@/utils/listing/listing-text';
 
 import type { DirectoryState } from './directory-state';
 import { rankListedNumbers } from './rank-listed-numbers';
@@ -47,21 +48,18 @@ export function formatSnapshotHeader({ revision }: SnapshotInputs): string {
 }
 
 function formatRow(
-  { matchKey, matchNumber, listing, phone }: ListedNumber,
+  listedNumber: ListedNumber,
   { language, communitiesById }: SnapshotInputs,
 ): string {
-  const community = communitiesById.get(listing.communityId);
-  // The call screen shows the community below the address.
-  const isCityRepeated = listing.city === community?.name || listing.city === community?.hebrewName;
+  const community = communitiesById.get(listedNumber.listing.communityId);
+  const caller = toCallerIdentity(listedNumber, community, language);
+  const texts = [caller.listingId, caller.name, caller.addressLine, caller.communityName];
   const fields = [
-    matchKey,
-    matchNumber,
-    replaceSeparators(listing.id),
-    replaceSeparators(getListingName(listing, language)),
-    replaceSeparators(isCityRepeated ? listing.street : getAddressLine(listing)),
-    replaceSeparators(community ? getCommunityName(community, language) : ''),
-    listing.kind,
-    phone.label,
+    listedNumber.matchKey,
+    listedNumber.matchNumber,
+    ...texts.map((text) => replaceSeparators(text ?? '')),
+    caller.kind,
+    caller.phoneLabel,
   ];
   return `${fields.join('\t')}\n`;
 }

@@ -1,4 +1,5 @@
 import type { DialPadMatch } from '@/types/dial-pad.types';
+import { haveDifferentExtensions } from '@/utils/phone/dial-string';
 import { toInternationalForm } from '@/utils/phone/digit-forms';
 import { getSubscriberSuffix, toPartyNumber } from '@/utils/phone/match-number';
 
@@ -31,6 +32,7 @@ export function removeDuplicateNumbers(
     if (match.source === kept.match.source && getOwnerKey(match) !== getOwnerKey(kept.match)) {
       return false;
     }
+    if (haveDifferentExtensions(match.number, kept.match.number)) return false;
     if (plainNumber === kept.plainNumber) return true;
     const keptNumbers = getMatchNumbers(kept.match.number);
     return getMatchNumbers(match.number).some((matchNumber) => keptNumbers.includes(matchNumber));

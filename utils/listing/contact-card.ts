@@ -22,6 +22,7 @@ export function toContactCard(listing: Listing, language: Language): ContactCard
   return {
     name: getListingName(listing, language),
     photoUri: null,
+    listing,
     phones: phones.map((phone) => ({ number: getListingDialString(phone), label: phone.label })),
     addresses: street || city ? [{ street, city, postal, lat, lng }] : [],
     emails: email ? [email] : [],

@@ -1,15 +1,10 @@
 import type { ContactAddress, ContactFields, ContactPhone } from '@/types/contact.types';
 import type { ParsingRegions } from '@/types/phone.types';
-import { extractDigits, splitPostDial, toDialString } from '@/utils/phone/dial-string';
+import { getExtension } from '@/utils/phone/dial-string';
 import { getMatchNumbers, matchesContactNumber } from '@/utils/phone/match-number';
 import { getSortKey } from '@/utils/text/words';
 
 import { formatWebsite } from './links';
-
-/** The digits after a pause or a wait, or an empty string. */
-function getExtension(number: string): string {
-  return extractDigits(splitPostDial(toDialString(number) ?? '').postDial);
-}
 
 function hasPhone(
   savedPhones: ContactPhone[],

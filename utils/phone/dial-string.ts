@@ -7,9 +7,9 @@ export const WAIT_CHARACTER = ';';
 
 /** Older call logs store -1, -2 or -3 in place of a withheld number. */
 const WITHHELD_PLACEHOLDER = /^-\d$/;
-const BIDI_CONTROLS = /[\u200b-\u200f\u202a-\u202e\u2066-\u2069]/g;
+export const BIDI_CONTROLS = /[\u200b-\u200f\u202a-\u202e\u2066-\u2069]/g;
 const NON_ASCII_DIGITS = /[\u0660-\u0669\u06f0-\u06f9\uff10-\uff19]+/g;
-const EXTENSION_WORD = /(\d)[\s,;(]*(?:extension|ext|x|שלוחה|של['׳])[\s.:=#]*(?=\d)/i;
+export const EXTENSION_WORD = /(\d)[\s,;(]*(?:extension|ext|x|שלוחה|של['׳])[\s.:=#]*(?=\d)/i;
 /** Capitals attached to an area code, as in 1-800-FLOWERS. Other letters end the number. */
 const VANITY_NUMBER = /^[+(]?(?:1[-. ]?)?\(?\d{3}\)?[-. ]?(?=[\dA-Z.-]{0,7}[A-Z])[\dA-Z.-]{7,}$/;
 const KEYPAD_DIGITS_BY_LETTER = '22233344455566677778889999';
@@ -88,4 +88,16 @@ export function toDialString(input: string, region: string | null = null): strin
 
 export function extractDigits(text: string): string {
   return text.replace(/\D/g, '');
+}
+
+/** The digits after a pause or a wait, or an empty string. */
+export function getExtension(number: string): string {
+  return extractDigits(splitPostDial(toDialString(number) ?? '').postDial);
+}
+
+/** Two extensions of one switchboard are different parties. A number without one may be either. */
+export function haveDifferentExtensions(firstNumber: string, secondNumber: string): boolean {
+  const first = getExtension(firstNumber);
+  const second = getExtension(secondNumber);
+  return first !== '' && second !== '' && first !== second;
 }

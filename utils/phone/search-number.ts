@@ -1,6 +1,6 @@
 import { AsYouType, isSupportedCountry } from 'libphonenumber-js/max';
 
-import { splitPostDial } from './dial-string';
+import { extractDigits, splitPostDial } from './dial-string';
 import { removeCallerIdPrefix } from './service-code';
 
 /** Fewer digits that start like an international prefix, such as `0118`, are a part of a number. */
@@ -21,4 +21,11 @@ function replaceInternationalPrefix(number: string, region: string | null): stri
 export function getSearchNumber(dialString: string, region: string | null): string | null {
   const number = removeCallerIdPrefix(splitPostDial(dialString).number);
   return /^(?:\+?\d+|\*\d{1,6})$/.test(number) ? replaceInternationalPrefix(number, region) : null;
+}
+
+/** Replaces the exit code of a `text` that is only a number with `+`. Other text is unchanged. */
+export function replaceExitCode(text: string, region: string | null): string {
+  if (!/^[\d\s().-]+$/.test(text)) return text;
+  const number = replaceInternationalPrefix(extractDigits(text), region);
+  return number.startsWith('+') ? number : text;
 }

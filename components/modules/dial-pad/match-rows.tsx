@@ -4,13 +4,19 @@ import { ScrollView, View } from 'react-native';
 
 import { SIZES } from '@/config/theme';
 import { useMatchFormat } from '@/hooks/dial-pad/use-match-format';
+import { usePlaceCall } from '@/hooks/use-place-call';
 import { useServices } from '@/hooks/use-services';
 import { useTheme } from '@/hooks/use-theme';
 import type { DialPadMatch, DialPadResult } from '@/types/dial-pad.types';
+import type { Listing } from '@/types/directory.types';
 
 import { MatchRow } from './match-row';
 
 const SCROLL_BATCH_SIZE = 10;
+
+function getListing({ caller }: DialPadMatch): Listing | undefined {
+  return caller?.source === 'listing' ? caller.listing : undefined;
+}
 
 interface MatchRowsProps {
   result: DialPadResult;
@@ -27,6 +33,7 @@ export function MatchRows({ result, height, footer }: MatchRowsProps): ReactNode
   const { digits, matches } = result;
   const { t } = useTranslation();
   const { dialPad } = useServices();
+  const placeCall = usePlaceCall();
   const format = useMatchFormat();
   const rowHeight = SIZES.row[useTheme().isCompact ? 'compact' : 'standard'];
   const scrollRef = useRef<ScrollView>(null);
@@ -43,8 +50,12 @@ export function MatchRows({ result, height, footer }: MatchRowsProps): ReactNode
   const remainingCount = matches.length - renderedMatches.length;
 
   const fillNumber = useCallback(
-    (match: DialPadMatch) => dialPad.replaceNumber(match.number),
+    (match: DialPadMatch) => dialPad.chooseNumber(match.number, getListing(match)),
     [dialPad],
+  );
+  const callMatch = useCallback(
+    (match: DialPadMatch) => placeCall(match.number, getListing(match)),
+    [placeCall],
   );
 
   function handleScroll(offset: number): void {
@@ -68,7 +79,14 @@ export function MatchRows({ result, height, footer }: MatchRowsProps): ReactNode
     >
       {renderedMatches.map((match, index) => (
         // An index key updates the mounted rows instead of replacing them.
-        <MatchRow key={index} match={match} digits={digits} format={format} onPress={fillNumber} />
+        <MatchRow
+          key={index}
+          match={match}
+          digits={digits}
+          format={format}
+          onPress={fillNumber}
+          onCallKey={callMatch}
+        />
       ))}
       {remainingCount > 0 ? <View style={{ height: remainingCount * rowHeight }} /> : footer}
     </ScrollView>

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 
 import { CallButton } from '@/components/common/call-button';
 import { Row, type RowProps } from '@/components/ui/row';
+import { useCallKeyTarget } from '@/hooks/use-call-key-target';
 import { useFormatNumber } from '@/hooks/use-format-number';
 import { useLanguage } from '@/hooks/use-language';
 import { usePlaceCall } from '@/hooks/use-place-call';
@@ -29,14 +30,17 @@ export function OrganisationRow({
   const canOpenDetail = usePreference('isOnboardingComplete');
   const { name, phones } = toContactCard(listing, useLanguage());
   const number = phones[0]?.number;
+  const callNumber = number ? () => placeCall(number, listing) : null;
+  const focusHandlers = useCallKeyTarget(callNumber);
   const openDetail = (): void => navigation.navigate('ListingDetail', { listingId: listing.id });
 
   return (
     <Row
       {...rowProps}
+      {...focusHandlers}
       title={name}
       subtitle={joinDetails(communityName, number && isolateNumber(formatNumber(number)))}
-      action={number && <CallButton isFilled name={name} onPress={() => placeCall(number)} />}
+      action={callNumber && <CallButton isFilled name={name} onPress={callNumber} />}
       onPress={canOpenDetail ? openDetail : undefined}
     />
   );

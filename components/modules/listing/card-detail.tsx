@@ -12,7 +12,6 @@ import { SPACING } from '@/config/theme';
 import { useCardActions } from '@/hooks/listing/use-card-actions';
 import { useNumberBlocking } from '@/hooks/use-number-blocking';
 import { useTheme } from '@/hooks/use-theme';
-import type { Listing } from '@/types/directory.types';
 import type { ContactCard } from '@/types/listing-detail.types';
 import { getOtherName } from '@/utils/listing/listing-names';
 
@@ -26,13 +25,8 @@ import { ListingNotes } from './listing-notes';
 import { QuickActions } from './quick-actions';
 import { RelatedListings } from './related-listings';
 
-interface CardDetailProps {
-  card: ContactCard;
-  /** The source of `card`. Without one, `card` is a device contact. */
-  listing?: Listing;
-}
-
-export function CardDetail({ card, listing }: CardDetailProps): ReactNode {
+export function CardDetail({ card }: { card: ContactCard }): ReactNode {
+  const { listing } = card;
   const { t } = useTranslation();
   const { isCompact, isLargeText } = useTheme();
   const { shareCard } = useCardActions();
@@ -73,7 +67,7 @@ export function CardDetail({ card, listing }: CardDetailProps): ReactNode {
           }
         />
         <QuickActions card={card} />
-        <FieldCard card={card} hasPrimaryPhone={!!listing} />
+        <FieldCard card={card} />
         {!hasFooter && buttons}
         {listing && <ListingNotes listing={listing} />}
       </Gutter>

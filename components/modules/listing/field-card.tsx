@@ -46,13 +46,7 @@ function useLinkRows({ name, addresses, emails, websites }: ContactCard): FieldR
   return [...addressRows, ...emailRows, ...websiteRows].filter(({ value }) => value);
 }
 
-interface FieldCardProps {
-  card: ContactCard;
-  /** Marks the first of several phones as the primary one. */
-  hasPrimaryPhone: boolean;
-}
-
-export function FieldCard({ card, hasPrimaryPhone }: FieldCardProps): ReactNode {
+export function FieldCard({ card }: { card: ContactCard }): ReactNode {
   const { phones } = card;
   const linkRows = useLinkRows(card);
   const rowCount = phones.length + linkRows.length;
@@ -64,7 +58,8 @@ export function FieldCard({ card, hasPrimaryPhone }: FieldCardProps): ReactNode 
         <PhoneRow
           key={index}
           phone={phone}
-          isPrimary={hasPrimaryPhone && index === 0 && phones.length > 1}
+          listing={card.listing}
+          isPrimary={!!card.listing && index === 0 && phones.length > 1}
           hasDivider={index < rowCount - 1}
         />
       ))}

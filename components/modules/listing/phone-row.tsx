@@ -3,11 +3,13 @@ import { useTranslation } from 'react-i18next';
 
 import { Badge } from '@/components/ui/badge';
 import { RoundButton } from '@/components/ui/round-button';
+import { useCallKeyTarget } from '@/hooks/use-call-key-target';
 import { useComposeMessage } from '@/hooks/use-compose-message';
 import { useFormatNumber } from '@/hooks/use-format-number';
 import { usePlaceCall } from '@/hooks/use-place-call';
 import { useTheme } from '@/hooks/use-theme';
 import type { ContactPhone } from '@/types/contact.types';
+import type { Listing } from '@/types/directory.types';
 import { joinDetails } from '@/utils/join-details';
 import { findMessageNumber } from '@/utils/listing/contact-card';
 import { splitPostDial } from '@/utils/phone/dial-string';
@@ -25,15 +27,18 @@ const LABEL_ICONS = {
 
 interface PhoneRowProps {
   phone: ContactPhone;
+  listing?: Listing;
   isPrimary: boolean;
   hasDivider: boolean;
 }
 
-export function PhoneRow({ phone, isPrimary, hasDivider }: PhoneRowProps): ReactNode {
+export function PhoneRow({ phone, listing, isPrimary, hasDivider }: PhoneRowProps): ReactNode {
   const { t } = useTranslation();
   const { isLargeText } = useTheme();
   const sendMessage = useComposeMessage();
   const placeCall = usePlaceCall();
+  const callNumber = (): void => placeCall(phone.number, listing);
+  const focusHandlers = useCallKeyTarget(callNumber);
   const formatNumber = useFormatNumber();
 
   const formattedNumber = formatNumber(phone.number);
@@ -48,6 +53,7 @@ export function PhoneRow({ phone, isPrimary, hasDivider }: PhoneRowProps): React
 
   return (
     <FieldRow
+      {...focusHandlers}
       icon={LABEL_ICONS[phone.label]}
       title={isolateNumber(number)}
       subtitle={subtitle}
@@ -64,7 +70,7 @@ export function PhoneRow({ phone, isPrimary, hasDivider }: PhoneRowProps): React
         )
       }
       hasDivider={hasDivider}
-      onPress={() => placeCall(phone.number)}
+      onPress={callNumber}
     />
   );
 }

@@ -5,13 +5,17 @@ import { StyleSheet, View } from 'react-native';
 import { RoundButton, type RoundButtonProps } from '@/components/ui/round-button';
 import { SIZES, SPACING } from '@/config/theme';
 import { useCardActions } from '@/hooks/listing/use-card-actions';
+import { useCallKeyTarget } from '@/hooks/use-call-key-target';
 import { useComposeMessage } from '@/hooks/use-compose-message';
 import { usePlaceCall } from '@/hooks/use-place-call';
 import type { ContactCard } from '@/types/listing-detail.types';
 import { findMessageNumber } from '@/utils/listing/contact-card';
 import { toMapUrl, toWebsiteUrl } from '@/utils/listing/links';
 
-interface QuickActionProps extends Pick<RoundButtonProps, 'icon' | 'label' | 'variant'> {
+interface QuickActionProps extends Pick<
+  RoundButtonProps,
+  'icon' | 'label' | 'variant' | 'onFocus' | 'onBlur'
+> {
   /** The number, address or URL. Without one the action is left out. */
   target: string | null | undefined;
   onPress(target: string): void;
@@ -36,15 +40,19 @@ export function QuickActions({ card }: { card: ContactCard }): ReactNode {
   const placeCall = usePlaceCall();
   const sendMessage = useComposeMessage();
   const { openMap, sendEmail, openWebsite } = useCardActions();
+  const number = card.phones[0]?.number;
+  const callNumber = (target: string): void => placeCall(target, card.listing);
+  const focusHandlers = useCallKeyTarget(number ? () => callNumber(number) : null);
 
   return (
     <View style={styles.actions}>
       <QuickAction
+        {...focusHandlers}
         icon="call"
         variant="call"
         label={t('common.call')}
-        target={card.phones[0]?.number}
-        onPress={placeCall}
+        target={number}
+        onPress={callNumber}
       />
       <QuickAction
         icon="chatbubble-outline"

@@ -9,7 +9,7 @@ import { Gutter } from '@/components/ui/gutter';
 import { PressableBase } from '@/components/ui/pressable-base';
 import { Row } from '@/components/ui/row';
 import { RADII, SPACING } from '@/config/theme';
-import { useCallKeyTarget } from '@/hooks/recents/use-call-key-target';
+import { useCallKeyTarget } from '@/hooks/use-call-key-target';
 import { useLoggedParty } from '@/hooks/recents/use-logged-party';
 import { useOpenCaller } from '@/hooks/recents/use-open-caller';
 import { useLanguage } from '@/hooks/use-language';
@@ -41,7 +41,7 @@ export function CallGroupRow({
   const openCaller = useOpenCaller();
   const [call] = group.calls;
   const { title, number } = useLoggedParty(call);
-  const focusHandlers = useCallKeyTarget(number);
+  const focusHandlers = useCallKeyTarget(number ? () => placeCall(number) : null);
 
   const count = group.calls.length;
   const isMissed = call.direction === 'missed';

@@ -6,6 +6,7 @@ import { CallButton } from '@/components/common/call-button';
 import { AppText } from '@/components/ui/app-text';
 import { Avatar } from '@/components/ui/avatar';
 import { Row } from '@/components/ui/row';
+import { useCallKeyTarget } from '@/hooks/use-call-key-target';
 import { useFormatNumber } from '@/hooks/use-format-number';
 import { useLanguage } from '@/hooks/use-language';
 import { usePlaceCall } from '@/hooks/use-place-call';
@@ -38,6 +39,8 @@ export const ResultRow = memo(function ResultRow({
     ? getListingLines(result, context)
     : getContactLines(result, context);
   const [secondLine, thirdLine] = details;
+  const callNumber = number ? () => placeCall(number, isListing ? result : undefined) : null;
+  const focusHandlers = useCallKeyTarget(callNumber);
 
   function openDetail(): void {
     Keyboard.dismiss();
@@ -49,6 +52,7 @@ export const ResultRow = memo(function ResultRow({
 
   return (
     <Row
+      {...focusHandlers}
       size={thirdLine ? 'threeLine' : 'standard'}
       leading={
         <Avatar
@@ -61,7 +65,7 @@ export const ResultRow = memo(function ResultRow({
       titleProps={{ highlights: name.highlights, numberOfLines: numberOfLines + 1 }}
       subtitle={secondLine?.text}
       subtitleProps={{ highlights: secondLine?.highlights, numberOfLines }}
-      action={number && <CallButton name={name.text} onPress={() => placeCall(number)} />}
+      action={callNumber && <CallButton name={name.text} onPress={callNumber} />}
       hasDivider={hasDivider}
       onPress={openDetail}
     >
