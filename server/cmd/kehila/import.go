@@ -10,6 +10,7 @@ import (
 
 	"kolkehila.app/server/internal/drafts"
 	"kolkehila.app/server/internal/listing"
+	"kolkehila.app/server/internal/sheet"
 )
 
 const importUsage = "--community ID (FILE | --undo)"
@@ -50,15 +51,15 @@ func importFile(ctx context.Context, store *drafts.Store, community drafts.Commu
 	if err != nil {
 		return err
 	}
-	parsed, err := store.ParseSheet(ctx, community, content)
-	if err != nil {
-		return err
-	}
-	if err := reportSheetProblems(path, parsed); err != nil {
-		return err
+	readSheet := func() (*sheet.Sheet, error) {
+		parsed, err := store.ParseSheet(ctx, community, content)
+		if err != nil {
+			return nil, err
+		}
+		return parsed, reportSheetProblems(path, parsed)
 	}
 	plan, err := store.ApplyImport(ctx, community, drafts.ImportRequest{
-		Sheet: parsed, FileName: listing.CleanText(filepath.Base(path)), ImportedBy: "kehila import",
+		ReadSheet: readSheet, FileName: listing.CleanText(filepath.Base(path)), ImportedBy: "kehila import",
 	})
 	if err != nil {
 		return err

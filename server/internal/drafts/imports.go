@@ -6,6 +6,7 @@ import (
 	"slices"
 	"time"
 
+	"golang.org/x/sync/errgroup"
 	"gorm.io/gorm"
 
 	"kolkehila.app/server/internal/importplan"
@@ -30,9 +31,10 @@ type Import struct {
 	ImportedAt   time.Time `gorm:"default:(-)"`
 }
 
-// ImportRequest is a parsed file and who imports it.
+// ImportRequest is a file and who imports it.
 type ImportRequest struct {
-	Sheet      *sheet.Sheet
+	// ReadSheet runs while the drafts load, because each takes seconds for a large community.
+	ReadSheet  func() (*sheet.Sheet, error)
 	FileName   string
 	ImportedBy string
 	// ExpectedChecksum, unless nil, is the checksum of the plan that the editor approved.
@@ -65,16 +67,16 @@ func (s *Store) PlanImport(ctx context.Context, community Community, source *she
 // ApplyImport replaces the community's drafts in one transaction. It returns ErrInvalidSheet, and
 // ErrStale if the plan is not the expected one. An import that changes nothing is not recorded.
 func (s *Store) ApplyImport(ctx context.Context, community Community, request ImportRequest) (*importplan.Plan, error) {
-	if len(request.Sheet.Errors) > 0 {
-		return nil, ErrInvalidSheet
-	}
 	var plan *importplan.Plan
 	err := s.editDrafts(ctx, community.ID, func(tx *gorm.DB) error {
-		state, err := lockAndLoadState(tx, community)
+		source, state, err := loadImportInputs(tx, community, request)
 		if err != nil {
 			return err
 		}
-		plan = importplan.New(request.Sheet, state)
+		if len(source.Errors) > 0 {
+			return ErrInvalidSheet
+		}
+		plan = importplan.New(source, state)
 		if request.ExpectedChecksum != nil && *request.ExpectedChecksum != plan.ComputeChecksum() {
 			return ErrStale
 		}
@@ -87,6 +89,18 @@ func (s *Store) ApplyImport(ctx context.Context, community Community, request Im
 		return wrapError("record import", recordImport(tx, community.ID, request, plan))
 	})
 	return plan, err
+}
+
+func loadImportInputs(tx *gorm.DB, community Community, request ImportRequest) (*sheet.Sheet, importplan.State, error) {
+	var state importplan.State
+	var stateLoad errgroup.Group
+	stateLoad.Go(func() (err error) {
+		state, err = lockAndLoadState(tx, community)
+		return err
+	})
+	source, err := request.ReadSheet()
+	err = errors.Join(err, stateLoad.Wait())
+	return source, state, err
 }
 
 func recordImport(tx *gorm.DB, communityID string, request ImportRequest, plan *importplan.Plan) error {

@@ -9,6 +9,7 @@ import (
 	"fmt"
 	"slices"
 
+	"golang.org/x/sync/errgroup"
 	"gorm.io/gorm"
 )
 
@@ -76,15 +77,17 @@ func queryDocuments[T any](query *gorm.DB) (documents []T, err error) {
 }
 
 // execInBatches runs statement with @documents bound to a JSON array and @owner_id to ownerID.
+// Each batch is encoded while PostgreSQL runs the previous one.
 func execInBatches[T any](tx *gorm.DB, statement, ownerID string, documents []T) error {
+	var previousBatch errgroup.Group
 	for batch := range slices.Chunk(documents, batchSize) {
 		encoded, err := json.Marshal(batch)
-		if err != nil {
+		if err := errors.Join(previousBatch.Wait(), err); err != nil {
 			return err
 		}
-		if err := tx.Exec(statement, sql.Named("documents", string(encoded)), sql.Named("owner_id", ownerID)).Error; err != nil {
-			return err
-		}
+		previousBatch.Go(func() error {
+			return tx.Exec(statement, sql.Named("documents", string(encoded)), sql.Named("owner_id", ownerID)).Error
+		})
 	}
-	return nil
+	return previousBatch.Wait()
 }

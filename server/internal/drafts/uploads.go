@@ -76,12 +76,13 @@ func (s *Store) ApplyUpload(ctx context.Context, community Community, uploadID, 
 	if err := s.selectUpload(ctx, community.ID, uploadID).Take(&upload).Error; err != nil {
 		return nil, wrapError("find upload", err)
 	}
-	source, err := s.ParseSheet(ctx, community, upload.Content)
-	if err != nil {
-		return nil, err
+	var source *sheet.Sheet
+	readSheet := func() (_ *sheet.Sheet, err error) {
+		source, err = s.ParseSheet(ctx, community, upload.Content)
+		return source, err
 	}
 	plan, err := s.ApplyImport(ctx, community, ImportRequest{
-		Sheet: source, FileName: upload.FileName, ImportedBy: importedBy, ExpectedChecksum: &approvedChecksum,
+		ReadSheet: readSheet, FileName: upload.FileName, ImportedBy: importedBy, ExpectedChecksum: &approvedChecksum,
 	})
 	if errors.Is(err, ErrStale) {
 		if err := s.refreshPreview(ctx, community, uploadID, source); err != nil {

@@ -111,6 +111,8 @@ func assignMissingIDs(tx *gorm.DB, listings []*listing.Listing) error {
 	if err := tx.Raw("SELECT generate_id() FROM generate_series(1, ?::integer)", len(unassigned)).Scan(&ids).Error; err != nil {
 		return wrapError("generate listing ids", err)
 	}
+	// Ascending ids make the index inserts sequential.
+	slices.Sort(ids)
 	for index, draft := range unassigned {
 		draft.ID = ids[index]
 	}
