@@ -18,7 +18,7 @@ import (
 
 const editorUsage = "add --email ADDRESS [--name NAME] [--admin] [--community ID]..."
 
-func runEditor(ctx context.Context, arguments []string) (err error) {
+func runEditor(ctx context.Context, arguments []string) error {
 	editor, err := parseEditorArguments(arguments)
 	if err != nil {
 		return err
@@ -27,7 +27,7 @@ func runEditor(ctx context.Context, arguments []string) (err error) {
 	if err != nil {
 		return err
 	}
-	defer func() { err = errors.Join(err, db.Close()) }()
+	defer db.Close()
 	if err := db.CheckSchema(ctx); err != nil {
 		return err
 	}

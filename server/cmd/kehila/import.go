@@ -2,7 +2,6 @@ package main
 
 import (
 	"context"
-	"errors"
 	"flag"
 	"fmt"
 	"os"
@@ -15,7 +14,7 @@ import (
 
 const importUsage = "--community ID (FILE | --undo)"
 
-func runImport(ctx context.Context, arguments []string) (err error) {
+func runImport(ctx context.Context, arguments []string) error {
 	flags := flag.NewFlagSet("import", flag.ContinueOnError)
 	communityID := flags.String("community", "", "id of the community whose drafts the file replaces")
 	isUndo := flags.Bool("undo", false, "undo the community's last import")
@@ -31,7 +30,7 @@ func runImport(ctx context.Context, arguments []string) (err error) {
 	if err != nil {
 		return err
 	}
-	defer func() { err = errors.Join(err, db.Close()) }()
+	defer db.Close()
 	if err := db.CheckSchema(ctx); err != nil {
 		return err
 	}

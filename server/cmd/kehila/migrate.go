@@ -2,16 +2,15 @@ package main
 
 import (
 	"context"
-	"errors"
 	"fmt"
 )
 
-func runMigrate(ctx context.Context, _ []string) (err error) {
+func runMigrate(ctx context.Context, _ []string) error {
 	db, err := openDatabase(ctx)
 	if err != nil {
 		return err
 	}
-	defer func() { err = errors.Join(err, db.Close()) }()
+	defer db.Close()
 
 	appliedCount, err := db.Migrate(ctx)
 	if err != nil {

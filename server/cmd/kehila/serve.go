@@ -2,7 +2,6 @@ package main
 
 import (
 	"context"
-	"errors"
 	"fmt"
 	"log/slog"
 	"net"
@@ -14,18 +13,19 @@ import (
 	"kolkehila.app/server/internal/httpserver"
 )
 
-func runServe(ctx context.Context, _ []string) (err error) {
+func runServe(ctx context.Context, _ []string) error {
 	settings, err := config.LoadServer()
 	if err != nil {
 		return err
 	}
 	logger := slog.New(slog.NewJSONHandler(os.Stderr, &slog.HandlerOptions{Level: settings.LogLevel}))
+	slog.SetDefault(logger)
 
 	db, err := openDatabase(ctx)
 	if err != nil {
 		return err
 	}
-	defer func() { err = errors.Join(err, db.Close()) }()
+	defer db.Close()
 	if err := db.CheckSchema(ctx); err != nil {
 		return err
 	}

@@ -6,6 +6,7 @@ import (
 	"database/sql"
 	"errors"
 	"fmt"
+	"log/slog"
 	"time"
 
 	"github.com/jackc/pgx/v5"
@@ -60,7 +61,10 @@ func (d *Database) OpenDedicatedConnection(ctx context.Context) (*pgx.Conn, erro
 	return pgx.ConnectConfig(ctx, d.connectionConfig)
 }
 
-// Close waits for running queries, then closes the pool.
-func (d *Database) Close() error {
-	return d.SQL.Close()
+// Close waits for running queries, then closes the pool. A failure is only logged: a TLS
+// connection that PostgreSQL has already dropped fails to close, although no work was lost.
+func (d *Database) Close() {
+	if err := d.SQL.Close(); err != nil {
+		slog.Warn("close database connections", "error", err)
+	}
 }
