@@ -58,6 +58,12 @@ export function createDatabase(name: string, template = 'template0'): void {
   });
 }
 
+/** Avoids `WITH (FORCE)`, which fails for an ordinary user while autovacuum is connected. */
 export function dropDatabase(name: string): void {
-  runMaintenanceSql('DROP DATABASE IF EXISTS :"name" WITH (FORCE)', { name });
+  runMaintenanceSql(
+    `SELECT pg_terminate_backend(pid) FROM pg_stat_activity
+     WHERE usename = current_user AND datname = :'name';
+     DROP DATABASE IF EXISTS :"name"`,
+    { name },
+  );
 }

@@ -41,7 +41,7 @@ func NewUnmigrated(tb testing.TB) *Database {
 	tb.Helper()
 	name := "kol_kehila_test_" + strings.ToLower(rand.Text())
 	execOnServer(tb, "CREATE DATABASE "+name+" TEMPLATE template0 ENCODING 'UTF8'")
-	tb.Cleanup(func() { execOnServer(tb, "DROP DATABASE "+name+" WITH (FORCE)") })
+	tb.Cleanup(func() { dropDatabase(tb, name) })
 
 	databaseURL := buildURL(tb, name)
 	db, err := database.Open(tb.Context(), databaseURL)
@@ -72,6 +72,13 @@ func buildURL(tb testing.TB, databaseName string) string {
 	require.Contains(tb, []string{"postgres", "postgresql"}, databaseURL.Scheme, "scheme of DATABASE_URL")
 	databaseURL.Path = "/" + databaseName
 	return databaseURL.String()
+}
+
+// dropDatabase avoids WITH (FORCE), which fails for an ordinary user while autovacuum is connected.
+func dropDatabase(tb testing.TB, name string) {
+	tb.Helper()
+	execOnServer(tb, "SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE usename = current_user AND datname = '"+name+"'")
+	execOnServer(tb, "DROP DATABASE "+name)
 }
 
 // execOnServer connects to the postgres database, because the one in DATABASE_URL may not exist.
