@@ -46,7 +46,12 @@ export function PressableBase({
 }: PressableBaseProps): ReactNode {
   const { colors } = useTheme();
   const haptics = useHaptics();
-  const focusRing = useFocusRing(hasInsetFocusRing, focusRingColor);
+  const focusRing = useFocusRing({
+    isInset: hasInsetFocusRing,
+    color: focusRingColor,
+    onFocus,
+    onBlur,
+  });
 
   return (
     <Pressable
@@ -58,14 +63,7 @@ export function PressableBase({
         if (haptic) haptics.playEffect(haptic);
         onPress?.(event);
       }}
-      onFocus={(event) => {
-        focusRing.onFocus();
-        onFocus?.(event);
-      }}
-      onBlur={(event) => {
-        focusRing.onBlur();
-        onBlur?.(event);
-      }}
+      {...focusRing.handlers}
     >
       {({ pressed }) => (
         <View

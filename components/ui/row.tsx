@@ -35,9 +35,9 @@ export interface RowProps extends Omit<PressableBaseProps, 'children' | 'targetS
 }
 
 /** A screen reader reads the content as one item, which also makes it a stop for the D-pad. */
-function PassiveContent({ style, ...props }: ViewProps): ReactNode {
-  const focusRing = useFocusRing(true);
-  return <View accessible {...props} {...focusRing} style={[style, focusRing.style]} />;
+function PassiveContent({ style, onFocus, onBlur, ...props }: ViewProps): ReactNode {
+  const focusRing = useFocusRing({ isInset: true, onFocus, onBlur });
+  return <View accessible {...props} {...focusRing.handlers} style={[style, focusRing.style]} />;
 }
 
 /** A list row. It is a control only if it has `onPress` or `onLongPress`. */
@@ -98,6 +98,8 @@ export function Row({
       ) : (
         <PassiveContent
           aria-label={pressableProps['aria-label']}
+          onFocus={pressableProps.onFocus}
+          onBlur={pressableProps.onBlur}
           style={[contentStyle, styles.target]}
         >
           {content}

@@ -1,18 +1,30 @@
 import { useState } from 'react';
-import type { ViewStyle } from 'react-native';
+import type { ViewProps, ViewStyle } from 'react-native';
 
 import { SIZES, type ColorName } from '@/config/theme';
 import { useTheme } from '@/hooks/use-theme';
 
+type FocusHandlers = Pick<ViewProps, 'onFocus' | 'onBlur'>;
+
+interface FocusRingOptions extends FocusHandlers {
+  isInset: boolean;
+  color?: ColorName;
+}
+
 interface FocusRing {
   /** Undefined without the focus. */
   style: ViewStyle | undefined;
-  onFocus(): void;
-  onBlur(): void;
+  /** These also call the handlers in the options. */
+  handlers: FocusHandlers;
 }
 
 /** Android moves the focus only for keys, so a touch never shows the ring. */
-export function useFocusRing(isInset: boolean, color: ColorName = 'primary'): FocusRing {
+export function useFocusRing({
+  isInset,
+  color = 'primary',
+  onFocus,
+  onBlur,
+}: FocusRingOptions): FocusRing {
   const { colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const style: ViewStyle = {
@@ -23,7 +35,15 @@ export function useFocusRing(isInset: boolean, color: ColorName = 'primary'): Fo
   };
   return {
     style: isFocused ? style : undefined,
-    onFocus: () => setIsFocused(true),
-    onBlur: () => setIsFocused(false),
+    handlers: {
+      onFocus(event) {
+        setIsFocused(true);
+        onFocus?.(event);
+      },
+      onBlur(event) {
+        setIsFocused(false);
+        onBlur?.(event);
+      },
+    },
   };
 }
