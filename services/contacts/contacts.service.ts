@@ -5,6 +5,7 @@ import type { PermissionsService } from '@/services/permissions.service';
 import type { RegionsService } from '@/services/regions.service';
 import type { AddressBook, Contact, ContactMatch } from '@/types/contact.types';
 import type { Unsubscribe } from '@/types/device.types';
+import { haveDifferentExtensions } from '@/utils/phone/dial-string';
 import { matchesContactNumber } from '@/utils/phone/match-number';
 import { reportError } from '@/utils/report-error';
 import { createSerialQueue } from '@/utils/serial-queue';
@@ -29,7 +30,10 @@ export interface ContactsService extends Pick<
   'getContact' | 'findByDigits' | 'findByKeypadName'
 > {
   store: StoreApi<ContactsState>;
-  /** Finds `number` in any spelling. `region` is the first country in which to read it. */
+  /**
+   * Finds `number` in any spelling, but not with another extension.
+   * `region` is the first country in which to read it.
+   */
   findByNumber(number: string, region?: string | null): ContactMatch | null;
   /** Matches names, addresses and numbers by the directory's search rule. */
   searchContacts(text: string, limit: number): Contact[];
@@ -101,7 +105,9 @@ export function createContactsService({
 
   function findByNumber(number: string, region?: string | null): ContactMatch | null {
     for (const matchNumber of regions.getMatchNumbers(number, region)) {
-      const candidates = index.findCandidates(matchNumber);
+      const candidates = index
+        .findCandidates(matchNumber)
+        .filter(({ phone }) => !haveDifferentExtensions(phone.number, number));
       // A number read in the device's regions is surer than one read in the caller's country.
       const match =
         candidates.find(({ phone }) =>
