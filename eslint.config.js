@@ -88,7 +88,10 @@ module.exports = defineConfig([
       '@typescript-eslint/no-non-null-assertion': 'error',
     },
   },
-  { files: ['dev/testing/*.js'], languageOptions: { globals: { jest: 'readonly' } } },
+  {
+    files: ['dev/testing/*.js'],
+    languageOptions: { globals: { afterEach: 'readonly', jest: 'readonly' } },
+  },
   ...Object.entries(ALLOWED_IMPORTS).map(([directory, layers]) =>
     createImportRule(directory, [directory, ...layers]),
   ),

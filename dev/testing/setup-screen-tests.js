@@ -1,7 +1,12 @@
-// Replaces the native parts of third-party libraries only. Our own code gets stand-ins as arguments.
-const { configure } = require('@testing-library/react-native');
+require('@testing-library/react-native/dont-cleanup-after-each');
+const { cleanupAsync, configure } = require('@testing-library/react-native');
 
 configure({ asyncUtilTimeout: 20_000 });
+
+// The automatic cleanup yields to the event loop first, where timers would render outside `act`.
+afterEach(cleanupAsync);
+
+// Only the native parts of third-party libraries are mocked. Our code gets stand-ins as arguments.
 
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 
