@@ -1,5 +1,6 @@
 import { buildNotice } from '@/dev/testing/build-notice';
 import { createTestApp } from '@/dev/testing/test-app';
+import { relaunchApp } from '@/dev/testing/update-scenario';
 
 import { runBackgroundTask } from './background-task';
 
@@ -30,6 +31,17 @@ test('notifies of a new notice after an hour', async () => {
   expect(phone.notifications.store.getState().shownNotifications).toMatchObject([
     { noticeId: 'lecture' },
   ]);
+});
+
+test('a new process dismisses the notification of a withdrawn notice', async () => {
+  const app = await createOutdatedApp(1);
+  app.backend.publishNotice(buildNotice('lecture'));
+  await runBackgroundTask(app.services);
+  app.backend.withdrawNotice('lecture');
+
+  await runBackgroundTask(relaunchApp(app).services);
+
+  expect(app.phone.notifications.store.getState().shownNotifications).toEqual([]);
 });
 
 test.each([

@@ -30,6 +30,11 @@ export async function selectNotices(connection: SqliteConnection): Promise<Cache
   }));
 }
 
+export async function selectNoticeIds(connection: SqliteConnection): Promise<string[]> {
+  const rows = await connection.selectRows<{ id: string }>('SELECT id FROM notice');
+  return rows.map(({ id }) => id);
+}
+
 export async function selectLastFetchTime(connection: SqliteConnection): Promise<string | null> {
   const [row] = await connection.selectRows<{ fetchedAt: string }>(
     'SELECT fetched_at AS fetchedAt FROM notice_fetch LIMIT 1',

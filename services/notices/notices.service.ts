@@ -4,11 +4,12 @@ import {
   insertReadMark,
   replaceNotices,
   selectLastFetchTime,
+  selectNoticeIds,
   selectNotices,
 } from '@/database/user/notice.queries';
 import type { ConnectivityService } from '@/services/connectivity.service';
 import type { Backend, RequestFailure } from '@/types/backend.types';
-import type { CachedNotice, RefreshTrigger } from '@/types/notice.types';
+import type { CachedNotice, Notice, RefreshTrigger } from '@/types/notice.types';
 import { BackendError } from '@/utils/backend-error';
 import { reportError, runDetached } from '@/utils/report-error';
 import { createSerialQueue } from '@/utils/serial-queue';
@@ -42,13 +43,8 @@ export function createNoticesService(options: NoticesServiceOptions): NoticesSer
   const store = createStore<NoticesState>(() => ({ notices: [], fetchedAt: null, failure: null }));
   const enqueueRefresh = createSerialQueue();
 
-  /** A notice that has been read or withdrawn also leaves the notification shade. */
-  function dismissOutdatedNotifications(currentNotices: CachedNotice[]): void {
-    const unreadIds = new Set(currentNotices.filter(({ isRead }) => !isRead).map(({ id }) => id));
-    for (const { id, isRead } of store.getState().notices) {
-      if (isRead || unreadIds.has(id)) continue;
-      runDetached('dismiss notification', notifications.dismissNotification(id));
-    }
+  function dismissNotification(noticeId: string): void {
+    runDetached('dismiss notification', notifications.dismissNotification(noticeId));
   }
 
   async function loadNotices(): Promise<void> {
@@ -56,18 +52,24 @@ export function createNoticesService(options: NoticesServiceOptions): NoticesSer
       notices: await selectNotices(connection),
       fetchedAt: await selectLastFetchTime(connection),
     }));
-    dismissOutdatedNotifications(cache.notices);
     store.setState(cache);
+  }
+
+  /** A notice that leaves the cache also leaves the notification shade. */
+  async function replaceCache(communityIds: string[], notices: Notice[]): Promise<void> {
+    const previousIds = await userDatabase.runRead(selectNoticeIds);
+    const fetchedAt = new Date().toISOString();
+    await userDatabase.runWrite((connection) =>
+      replaceNotices(connection, { communityIds, notices, fetchedAt }),
+    );
+    const currentIds = new Set(notices.map(({ id }) => id));
+    previousIds.filter((id) => !currentIds.has(id)).forEach(dismissNotification);
   }
 
   async function fetchNotices(): Promise<void> {
     try {
       const communityIds = preferences.store.getState().communities;
-      const notices = await backend.listNotices(communityIds);
-      const fetchedAt = new Date().toISOString();
-      await userDatabase.runWrite((connection) =>
-        replaceNotices(connection, { communityIds, notices, fetchedAt }),
-      );
+      await replaceCache(communityIds, await backend.listNotices(communityIds));
       await loadNotices();
       store.setState({ failure: null });
     } catch (error) {
@@ -92,6 +94,7 @@ export function createNoticesService(options: NoticesServiceOptions): NoticesSer
   async function markNoticeRead(noticeId: string): Promise<void> {
     const readAt = new Date().toISOString();
     await userDatabase.runWrite((connection) => insertReadMark(connection, noticeId, readAt));
+    dismissNotification(noticeId);
     await loadNotices();
   }
 
