@@ -8,6 +8,9 @@ test('notices', async ({ page, openApp, server, t, captureScreen }) => {
   await page.getByText('Community blood drive').first().click();
   await captureScreen('notices-sheet');
   await page.getByText(t('common.close'), { exact: true }).click();
+  await page.getByText('Third challah free').click();
+  await captureScreen('notices-sheet-several-days');
+  await page.getByText(t('common.close'), { exact: true }).click();
   await page.evaluate(() => phone.network.setConnection('none'));
   await captureScreen('notices-read-offline');
 

@@ -1,3 +1,5 @@
+import { differenceInHours } from 'date-fns/differenceInHours';
+import { format } from 'date-fns/format';
 import { isSameDay } from 'date-fns/isSameDay';
 import { isSameMonth } from 'date-fns/isSameMonth';
 
@@ -6,6 +8,20 @@ import type { Notice } from '@/types/notice.types';
 import type { Language } from '@/types/preferences.types';
 import { formatDate, formatTime } from '@/utils/date/format-date';
 import { formatHebrewDate, formatHebrewDateRange } from '@/utils/date/format-hebrew-date';
+import { joinDetails } from '@/utils/join-details';
+
+/** An event that passes midnight but is shorter than this belongs to the day on which it starts. */
+const OVERNIGHT_LIMIT_HOURS = 12;
+/** The start and the end of a whole day, which are not shown as times. */
+const DAY_BOUNDARIES = ['00:00', '23:59'];
+
+function hasTime(date: Date): boolean {
+  return !DAY_BOUNDARIES.includes(format(date, 'HH:mm'));
+}
+
+function isSingleDay(start: Date, end: Date): boolean {
+  return isSameDay(start, end) || differenceInHours(end, start) < OVERNIGHT_LIMIT_HOURS;
+}
 
 /** Hebrew uses a hyphen, which keeps the two numbers in left-to-right order. */
 function formatRange(start: string, end: string, language: Language): string {
@@ -28,20 +44,38 @@ function describeDates({ startsAt, endsAt, publishedAt }: Notice, language: Lang
   if (!startsAt) return describeDay(new Date(endsAt ?? publishedAt), language);
   const start = new Date(startsAt);
   const end = new Date(endsAt ?? startsAt);
-  if (!isSameDay(start, end)) return describeDays(start, end, language);
+  if (!isSingleDay(start, end)) return describeDays(start, end, language);
+  if (!hasTime(start) && !hasTime(end)) return describeDay(start, language);
 
-  // An editor who gives only a date gets midnight, which is not a starting time.
-  const isAllDay = start.getHours() === 0 && start.getMinutes() === 0;
-  if (isAllDay) return describeDay(start, language);
   const startTime = formatTime(start, language);
-  const times = endsAt ? formatRange(startTime, formatTime(end, language), language) : startTime;
+  const times =
+    end > start ? formatRange(startTime, formatTime(end, language), language) : startTime;
   return [...describeDay(start, language), times];
 }
 
-/** Returns the civil and Hebrew dates of `notice` in the phone's time zone, with any times. */
-export function formatNoticeDates(notice: Notice, language: Language, separator = ' · '): string {
-  const dates = describeDates(notice, language).join(separator);
+function formatBoundary(boundary: 'from' | 'until', time: string, language: Language): string {
+  const date = new Date(time);
+  const dates = joinDetails(
+    ...describeDay(date, language),
+    hasTime(date) && formatTime(date, language),
+  );
+  return i18n.t(`notices.${boundary}`, { dates, lng: language });
+}
+
+/** One line with the civil and Hebrew dates in the phone's time zone, and a single day's times. */
+export function formatNoticeDates(notice: Notice, language: Language): string {
+  const dates = joinDetails(...describeDates(notice, language));
   return notice.endsAt && !notice.startsAt
     ? i18n.t('notices.until', { dates, lng: language })
     : dates;
+}
+
+/** Every date and time of `notice`, on several lines. */
+export function formatNoticeSchedule(notice: Notice, language: Language): string {
+  const { startsAt, endsAt } = notice;
+  if (!endsAt || (startsAt && isSingleDay(new Date(startsAt), new Date(endsAt)))) {
+    return describeDates(notice, language).join('\n');
+  }
+  const endLine = formatBoundary('until', endsAt, language);
+  return startsAt ? `${formatBoundary('from', startsAt, language)}\n${endLine}` : endLine;
 }

@@ -11,7 +11,7 @@ import { useLanguage } from '@/hooks/use-language';
 import { useToday } from '@/hooks/use-today';
 import type { Notice } from '@/types/notice.types';
 import { formatDayAndTime } from '@/utils/date/format-date';
-import { formatNoticeDates } from '@/utils/notices/notice-dates';
+import { formatNoticeSchedule } from '@/utils/notices/notice-dates';
 
 import { NoticeLabel } from './notice-label';
 
@@ -25,7 +25,7 @@ export function NoticeSheet({ notice, onClose }: { notice?: Notice; onClose(): v
       {notice && (
         <Gutter gap={SPACING.lg}>
           <NoticeLabel notice={notice} />
-          <Banner icon="calendar-outline" message={formatNoticeDates(notice, language, '\n')} />
+          <Banner icon="calendar-outline" message={formatNoticeSchedule(notice, language)} />
           {!!notice.body && <AppText selectable>{notice.body}</AppText>}
           <AppText variant="caption" color="textSecondary">
             {t('notices.published', {
