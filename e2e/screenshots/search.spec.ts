@@ -102,3 +102,11 @@ test('search without contacts', async ({ page, openApp, captureScreen, t }) => {
   await page.getByText(t('search.noDirectory.title')).waitFor();
   await captureScreen('search-no-directory');
 });
+
+test('search without a community', async ({ page, openApp, captureScreen, t }) => {
+  await openApp({ preferences: { communities: [] }, shouldWaitForDirectory: false });
+
+  await searchFor(page, '');
+  await page.getByText(t('search.noDirectory.title')).waitFor();
+  await captureScreen('search-no-community');
+});

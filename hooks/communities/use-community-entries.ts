@@ -15,8 +15,6 @@ interface CommunityEntries {
   isLoaded: boolean;
   /** Whether a list of communities is saved on the phone. */
   hasCatalog: boolean;
-  /** Whether a corrupt database was emptied and nothing has been installed since. */
-  wasReset: boolean;
 }
 
 /** Renders again on each step of a download, so call it in the component that shows progress. */
@@ -38,10 +36,5 @@ export function useCommunityEntries(): CommunityEntries {
       hasListings: Boolean(directory.subscriptions[id]?.installedSha256),
     };
   });
-  return {
-    entries,
-    hasCatalog: catalog.size > 0,
-    isLoaded: directory.isLoaded,
-    wasReset: directory.wasReset,
-  };
+  return { entries, hasCatalog: catalog.size > 0, isLoaded: directory.isLoaded };
 }

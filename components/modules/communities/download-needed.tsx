@@ -1,31 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { StyleProp, ViewStyle } from 'react-native';
 
-import { AppText } from '@/components/ui/app-text';
 import { Banner } from '@/components/ui/banner';
-import { Card } from '@/components/ui/card';
-import { ProgressBar } from '@/components/ui/progress-bar';
 import { useCommunityEntries } from '@/hooks/communities/use-community-entries';
-import { useFailureHaptic } from '@/hooks/communities/use-failure-haptic';
 import { usePreference } from '@/hooks/use-preference';
-import { findLeadingStatus, getTotalProgress } from '@/utils/community/community-entries';
-import { summarizeNames } from '@/utils/community/community-text';
+import { findLeadingStatus } from '@/utils/community/community-entries';
 
-import { DownloadButton } from './download-button';
-import { FailureMessage } from './failure-message';
-import { STATUS_APPEARANCES } from './status-appearance';
-import { StatusRow } from './status-row';
+import { DownloadCard } from './download-card';
 
 interface DownloadNeededProps {
   scope?: 'selected' | 'all';
   /** Overrides `scope`. */
   communityIds?: readonly string[];
-  style?: StyleProp<ViewStyle>;
 }
 
-function NoCommunityBanner({ style }: Pick<DownloadNeededProps, 'style'>): ReactNode {
+function NoCommunityBanner(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
@@ -37,30 +27,31 @@ function NoCommunityBanner({ style }: Pick<DownloadNeededProps, 'style'>): React
         label: t('communities.noneSelected.action'),
         onPress: () => navigation.navigate('Communities'),
       }}
-      style={style}
     />
   );
 }
 
-/** One card for the communities in scope that have no listings on the phone, if there are any. */
+/**
+ * Offers to download the communities in scope that have no listings on the phone, or to choose
+ * communities if none in scope is selected or installed.
+ */
 export function DownloadNeeded({
   scope = 'selected',
   communityIds,
-  style,
 }: DownloadNeededProps): ReactNode {
-  const { t } = useTranslation();
-  const { entries, isLoaded, wasReset } = useCommunityEntries();
+  const { entries, isLoaded } = useCommunityEntries();
   const isOnboardingComplete = usePreference('isOnboardingComplete');
-  useFailureHaptic();
   if (!isLoaded || !isOnboardingComplete) return null;
-  if (!entries.some(({ isSelected, hasListings }) => isSelected || hasListings)) {
-    return <NoCommunityBanner style={style} />;
+
+  const entriesInScope = entries.filter(
+    ({ community, isSelected }) =>
+      communityIds?.includes(community.id) ?? (scope === 'all' || isSelected),
+  );
+  if (!entriesInScope.some(({ isSelected, hasListings }) => isSelected || hasListings)) {
+    return <NoCommunityBanner />;
   }
 
-  const missingEntries = entries.filter(
-    ({ community, isSelected, hasListings }) =>
-      !hasListings && (communityIds?.includes(community.id) ?? (scope === 'all' || isSelected)),
-  );
+  const missingEntries = entriesInScope.filter(({ hasListings }) => !hasListings);
   const status = findLeadingStatus(missingEntries);
   if (!status) return null;
 
@@ -68,47 +59,5 @@ export function DownloadNeeded({
   const shownEntries = missingEntries.filter(
     (entry) => status.phase === 'downloadNeeded' || entry.status.phase !== 'downloadNeeded',
   );
-  const name = summarizeNames(
-    shownEntries.map((entry) => entry.name),
-    t,
-  );
-  const shownIds = shownEntries.map(({ community }) => community.id);
-  const hasNote = wasReset || status.phase === 'failed' || 'fraction' in status;
-
-  return (
-    <Card hasRows style={style}>
-      <StatusRow
-        title={name}
-        subtitle={t(`communities.status.${status.phase}`)}
-        subtitleProps={{ color: STATUS_APPEARANCES[status.phase].textColor }}
-        action={
-          <DownloadButton
-            variant="outline"
-            communityIds={shownIds}
-            name={name}
-            phase={status.phase}
-          />
-        }
-        hasDivider={false}
-        note={
-          hasNote && (
-            <>
-              {wasReset && (
-                <AppText variant="caption" color="textSecondary">
-                  {t('communities.wasReset')}
-                </AppText>
-              )}
-              {status.phase === 'failed' && <FailureMessage failure={status.failure} />}
-              {'fraction' in status && (
-                <ProgressBar
-                  progress={getTotalProgress(shownEntries).fraction}
-                  label={t('communities.progressLabel', { name })}
-                />
-              )}
-            </>
-          )
-        }
-      />
-    </Card>
-  );
+  return <DownloadCard entries={shownEntries} status={status} />;
 }

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -55,22 +54,14 @@ function OrganisationList({ listings }: { listings: Listing[] }): ReactNode {
 
 function NoOrganisations(): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const installedIds = useInstalledCommunityIds();
   const hasDirectory = usePreference('communities').some((id) => installedIds.includes(id));
-  const isOnboardingComplete = usePreference('isOnboardingComplete');
   if (hasDirectory) return <Banner message={t('emergency.noneListed')} />;
-
-  const action = {
-    label: t('search.noDirectory.action'),
-    onPress: () => navigation.navigate('Communities'),
-  };
   return (
     <Banner
       icon="book-outline"
       title={t('emergency.noDirectory.title')}
       message={t('emergency.noDirectory.message')}
-      action={isOnboardingComplete ? action : undefined}
     />
   );
 }
@@ -78,11 +69,10 @@ function NoOrganisations(): ReactNode {
 export function VolunteerOrganisations(): ReactNode {
   const { t } = useTranslation();
   const { data: listings, hasFailed, retry } = useEmergencyListings();
-  const isOnboardingComplete = usePreference('isOnboardingComplete');
 
   if (hasFailed) {
     return (
-      <Gutter style={styles.notices}>
+      <Gutter style={styles.banners}>
         <Banner
           tone="danger"
           icon="alert-circle-outline"
@@ -98,12 +88,12 @@ export function VolunteerOrganisations(): ReactNode {
   return (
     <>
       <OrganisationList listings={listings} />
-      <Gutter gap={SPACING.sm} style={styles.notices}>
+      <Gutter gap={SPACING.sm} style={styles.banners}>
         {listings.length === 0 && <NoOrganisations />}
-        {isOnboardingComplete && <DownloadNeeded scope="selected" />}
+        <DownloadNeeded scope="selected" />
       </Gutter>
     </>
   );
 }
 
-const styles = StyleSheet.create({ notices: { paddingTop: SPACING.md } });
+const styles = StyleSheet.create({ banners: { paddingTop: SPACING.md } });

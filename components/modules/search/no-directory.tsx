@@ -1,19 +1,11 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/ui/empty-state';
-import { usePreference } from '@/hooks/use-preference';
 
-/** With a community selected, the action is in the "Download needed" card below. */
+/** Has no action, because `SearchHints` below it offers to download or choose a community. */
 export function NoDirectory(): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const hasSelection = usePreference('communities').length > 0;
-  const action = {
-    label: t('search.noDirectory.action'),
-    onPress: () => navigation.navigate('Communities'),
-  };
   return (
     <EmptyState
       isInline
@@ -21,7 +13,6 @@ export function NoDirectory(): ReactNode {
       accent={{ icon: 'arrow-down', tone: 'solid' }}
       title={t('search.noDirectory.title')}
       message={t('search.noDirectory.message')}
-      action={hasSelection ? undefined : action}
     />
   );
 }

@@ -87,12 +87,12 @@ export function SearchResults({
         <>
           {header}
           {hasItems && hasFailed && (
-            <Gutter style={styles.notice}>
+            <Gutter style={styles.banner}>
               <SearchFailure isBanner onRetry={retry} />
             </Gutter>
           )}
           {suggestion && (
-            <Gutter style={styles.notice}>
+            <Gutter style={styles.banner}>
               <SuggestionCard suggestion={suggestion} onPress={() => applySuggestion(suggestion)} />
             </Gutter>
           )}
@@ -114,6 +114,6 @@ export function SearchResults({
 }
 
 const styles = StyleSheet.create({
-  notice: { paddingTop: SPACING.md },
+  banner: { paddingTop: SPACING.md },
   footer: { paddingTop: SPACING.md, paddingBottom: SPACING.sm },
 });
