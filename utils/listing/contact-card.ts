@@ -58,6 +58,12 @@ export function findMessageNumber(phones: readonly ContactPhone[]): string | nul
   return (candidates.find(({ label }) => label === 'mobile') ?? candidates[0])?.number ?? null;
 }
 
+/** `extension` has no leading pause or wait, and is empty if `formattedNumber` has none. */
+export function splitExtension(formattedNumber: string): { number: string; extension: string } {
+  const { number, postDial } = splitPostDial(formattedNumber);
+  return { number, extension: postDial.replace(/^[,;\s]+/, '') };
+}
+
 export function formatFullAddress(address: ContactAddress): string {
   return `${getAddressLine(address)} ${address.postal}`.trim();
 }

@@ -1,4 +1,5 @@
 import { FEATURED_LISTINGS } from '@/dev/seed/featured-listings';
+import { buildContact } from '@/dev/stand-ins/fake-address-book';
 
 import { toContactCard } from './contact-card';
 import { formatShareText } from './share-text';
@@ -23,6 +24,12 @@ test('spells out an extension', () => {
   expect(listSharedLines(FEATURED_LISTINGS.yosefBrandler, 'en')).toContain(
     'Other: +1 845 555 0186 ext. 2104',
   );
+});
+
+test('leaves out the pauses before an extension', () => {
+  const contact = buildContact('Clinic', '+18455550186,,2104');
+
+  expect(formatShareText(contact, 'en')).toContain('+1 845 555 0186 ext. 2104');
 });
 
 test('keeps a number left to right in Hebrew', () => {

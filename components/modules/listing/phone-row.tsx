@@ -11,8 +11,7 @@ import { useTheme } from '@/hooks/use-theme';
 import type { ContactPhone } from '@/types/contact.types';
 import type { Listing } from '@/types/directory.types';
 import { joinDetails } from '@/utils/join-details';
-import { findMessageNumber } from '@/utils/listing/contact-card';
-import { splitPostDial } from '@/utils/phone/dial-string';
+import { findMessageNumber, splitExtension } from '@/utils/listing/contact-card';
 import { isolateNumber } from '@/utils/phone/format-number';
 
 import { FieldRow } from './field-row';
@@ -42,12 +41,12 @@ export function PhoneRow({ phone, listing, isPrimary, hasDivider }: PhoneRowProp
   const formatNumber = useFormatNumber();
 
   const formattedNumber = formatNumber(phone.number);
-  const { number, postDial } = splitPostDial(formattedNumber);
+  const { number, extension } = splitExtension(formattedNumber);
   const messageNumber = phone.label === 'mobile' ? findMessageNumber([phone]) : null;
   const hasBadge = isPrimary && !messageNumber && !isLargeText;
   const subtitle = joinDetails(
     t(`common.phoneLabels.${phone.label}`),
-    postDial && t('listing.extension', { digits: postDial.slice(1) }),
+    extension && t('listing.extension', { digits: extension }),
     isPrimary && !hasBadge && t('listing.primary'),
   );
 
