@@ -51,3 +51,15 @@ test('a long press copies a number instead of calling it', async ({ page }) => {
   expect(await page.evaluate(() => phone.clipboard.getText())).toBe('(845) 555-0128');
   expect(await page.evaluate(() => phone.telecom.store.getState().calls)).toEqual([]);
 });
+
+test('a keypad phone copies a value by keys alone', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 480 });
+  await page.getByRole('button', { name: 'Copy' }).press('Enter');
+
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: /555-0128/ })
+    .press('Enter');
+
+  await expect.poll(() => page.evaluate(() => phone.clipboard.getText())).toBe('(845) 555-0128');
+});

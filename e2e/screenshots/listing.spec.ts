@@ -63,3 +63,15 @@ test('listing detail', async ({ page, openApp, captureScreen, t }) => {
   await page.getByText(t('listing.missingListing.title')).waitFor();
   await captureScreen('listing-removed');
 });
+
+test('copying on a keypad phone', async ({ page, openApp, captureScreen, t }) => {
+  await page.setViewportSize({ width: 320, height: 480 });
+  await openApp();
+  await openBusiness(page, 'Golden Crust Bakery');
+  const copyButton = page.getByRole('button', { name: t('listing.copy'), exact: true });
+
+  await copyButton.scrollIntoViewIfNeeded();
+  await captureScreen('listing-copy-button');
+  await copyButton.click();
+  await captureScreen('listing-copy-sheet');
+});

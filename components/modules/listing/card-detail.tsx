@@ -15,6 +15,7 @@ import { useTheme } from '@/hooks/use-theme';
 import type { ContactCard } from '@/types/listing-detail.types';
 import { getOtherName } from '@/utils/listing/listing-names';
 
+import { CopyButton } from './copy-button';
 import { DetailHeader } from './detail-header';
 import { DetailLayout } from './detail-layout';
 import { ExportButton } from './export-button';
@@ -44,6 +45,7 @@ export function CardDetail({ card }: { card: ContactCard }): ReactNode {
         label={t('listing.share')}
         onPress={() => shareCard(card)}
       />
+      {isCompact && <CopyButton card={card} />}
       {listing && <ExportButton listing={listing} />}
     </ButtonGroup>
   );
