@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { pressControl } from '@/dev/testing/press-control';
 import { renderApp } from '@/dev/testing/render-app';
@@ -40,6 +40,16 @@ test.each([
   await openEmergency({ prepare: ({ phone }) => phone.telecom.store.setState({ parsingRegions }) });
 
   expect(await screen.findByRole('button', { name: `Call ${name}` })).toBeOnTheScreen();
+});
+
+test('the Call key calls the public number of the focused row', async () => {
+  const { phone } = await renderApp();
+  await pressControl('Emergency');
+  fireEvent(await screen.findByText('911'), 'focus');
+
+  await act(async () => phone.telecom.pressHardwareKey('call'));
+
+  expect(phone.telecom.listRequests('call')).toEqual(['911']);
 });
 
 test('hands the call to the system dialer before onboarding ends', async () => {
