@@ -140,3 +140,14 @@ test('creates a contact although another extension of the number is saved', asyn
 
   expect(await exportListing({ ...bakery, phones })).toEqual({ type: 'created' });
 });
+
+test('finds the saved extension among others of the same number', async () => {
+  const { exportListing } = await startApp({
+    contacts: [buildContact('Accounts', '+18455550185,1'), buildContact('Shop', '+18455550185,2')],
+  });
+  const phones = [{ e164: '+18455550185', extension: '2', label: 'work', isPrimary: true }];
+
+  expect(await exportListing({ ...bakery, phones })).toMatchObject({
+    conflict: { contact: { name: 'Shop' } },
+  });
+});

@@ -3,7 +3,6 @@ import type { Listing } from '@/types/directory.types';
 import type { ExportResult } from '@/types/listing-detail.types';
 import { getExportedFields, toContactCard, toNewContact } from '@/utils/listing/contact-card';
 import { findMissingFields } from '@/utils/listing/missing-fields';
-import { haveDifferentExtensions } from '@/utils/phone/dial-string';
 import { createSerialQueue } from '@/utils/serial-queue';
 
 import type { ContactsService } from './contacts/contacts.service';
@@ -68,7 +67,7 @@ export function createContactExportService({
     const newContact = toNewContact(listing, preferences.store.getState().language);
     const [primaryPhone] = newContact.phones;
     const match = primaryPhone && contacts.findByNumber(primaryPhone.number);
-    if (match && !haveDifferentExtensions(match.phone.number, primaryPhone.number)) {
+    if (match) {
       const missingFields = getMissingFields(listing, match.contact);
       return { type: 'conflict', conflict: { ...match, missingFields } };
     }
