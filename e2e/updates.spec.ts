@@ -1,16 +1,12 @@
 import { answerWithBlockPage, stallDownload } from './support/network-faults';
 import { pressButton } from './support/press-button';
+import { searchFor } from './support/search';
 import { expect, test } from './support/test';
 
 const PUBLISH_NEW_ADDRESS = `
   UPDATE listings SET street = '7 Walnut Way' WHERE id = 'dovid-rosenfeld';
   SELECT * FROM publish_community('monsey');
 `;
-
-async function searchDirectory(page, text) {
-  await page.getByRole('tab', { name: 'Search' }).click();
-  await page.getByRole('searchbox').fill(text);
-}
 
 async function openCommunities(page) {
   await pressButton(page, 'Preferences');
@@ -48,7 +44,7 @@ test('acceptance 1: a fresh install downloads the chosen community and searches 
 
   await expect(getVisibleText(page, 'Installed')).toBeVisible();
   await pressButton(page, 'Go to Dial Pad');
-  await searchDirectory(page, 'rosenfeld');
+  await searchFor(page, 'rosenfeld');
   await expect(page.getByText('18 Alder Lane')).toBeVisible();
 });
 
@@ -70,7 +66,7 @@ test('acceptance 10: an interrupted update keeps the old data and succeeds on re
 
   await expect(getVisibleText(page, 'Download failed')).toBeVisible();
   await closeCommunities(page);
-  await searchDirectory(page, 'rosenfeld');
+  await searchFor(page, 'rosenfeld');
   await expect(page.getByText('18 Alder Lane')).toBeVisible();
 
   await page.evaluate(() => phone.network.setConnection('wifi'));
@@ -95,13 +91,13 @@ test('a listing that an editor publishes in psql appears after an update', async
 
   await expect(page.getByText('Your directory is up to date')).toBeVisible();
   await pressButton(page, 'Back');
-  await searchDirectory(page, 'rosenfeld');
+  await searchFor(page, 'rosenfeld');
   await expect(page.getByText('7 Walnut Way')).toBeVisible();
 });
 
 test('a published listing reaches an open search by itself', async ({ page, openApp, server }) => {
   await openApp();
-  await searchDirectory(page, 'rosenfeld');
+  await searchFor(page, 'rosenfeld');
   await expect(page.getByText('18 Alder Lane')).toBeVisible();
 
   server.runSql(PUBLISH_NEW_ADDRESS);
@@ -130,7 +126,7 @@ for (const [network, answerRequest] of [
       page.getByText(`This network blocks ${new URL(server.url).hostname}`),
     ).toBeVisible();
     await pressButton(page, 'Back');
-    await searchDirectory(page, 'rosenfeld');
+    await searchFor(page, 'rosenfeld');
     await expect(page.getByText('18 Alder Lane')).toBeVisible();
   });
 }

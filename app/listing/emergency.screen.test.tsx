@@ -6,7 +6,7 @@ import { renderApp } from '@/dev/testing/render-app';
 async function openEmergency(options?) {
   const { phone } = await renderApp(options);
   await pressControl(/^Emergency/);
-  return { getRequests: () => phone.telecom.store.getState().requests };
+  return phone.telecom;
 }
 
 afterEach(() => jest.restoreAllMocks());
@@ -19,11 +19,11 @@ test('lists the organisations under their community', async () => {
 });
 
 test('calls a volunteer organisation', async () => {
-  const { getRequests } = await openEmergency();
+  const telecom = await openEmergency();
 
   await pressControl('Call Volunteer Ambulance');
 
-  expect(getRequests()).toEqual([{ type: 'call', value: '+18455550100' }]);
+  expect(telecom.listRequests('call')).toEqual(['+18455550100']);
 });
 
 test('leaves out a community that is installed but not selected', async () => {
@@ -43,21 +43,20 @@ test.each([
 });
 
 test('the Call key calls the public number of the focused row', async () => {
-  const { phone } = await renderApp();
-  await pressControl('Emergency');
+  const telecom = await openEmergency();
   fireEvent(await screen.findByText('911'), 'focus');
 
-  await act(async () => phone.telecom.pressHardwareKey('call'));
+  await act(async () => telecom.pressHardwareKey('call'));
 
-  expect(phone.telecom.listRequests('call')).toEqual(['911']);
+  expect(telecom.listRequests('call')).toEqual(['911']);
 });
 
 test('hands the call to the system dialer before onboarding ends', async () => {
-  const { getRequests } = await openEmergency({ isFreshInstall: true });
+  const telecom = await openEmergency({ isFreshInstall: true });
 
   await pressControl('Call Emergency services 911');
 
-  expect(getRequests()).toEqual([{ type: 'externalDialer', value: '911' }]);
+  expect(telecom.listRequests('externalDialer')).toEqual(['911']);
 });
 
 test('links to the dial pad before onboarding ends', async () => {

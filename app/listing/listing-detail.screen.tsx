@@ -14,7 +14,7 @@ function ListingDetail({ listingId }: { listingId: string }): ReactNode {
   const { data: listing, isLoading, hasFailed, retry } = useListing(listingId);
   const card = useMemo(() => listing && toContactCard(listing, language), [listing, language]);
 
-  if (listing && card) return <CardDetail card={card} />;
+  if (card) return <CardDetail card={card} />;
   if (hasFailed) return <DetailPlaceholder state="loadFailed" onRetry={retry} />;
   return <DetailPlaceholder state={isLoading ? 'loading' : 'missingListing'} />;
 }

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
 
-import { useServices } from '@/hooks/use-services';
+import { useDeviceRegions } from '@/hooks/use-device-regions';
 import type { CommunityEntry } from '@/types/updates.types';
 import { groupByRegion, type RegionGroup } from '@/utils/community/community-entries';
 import { translateRegion } from '@/utils/community/community-text';
@@ -9,7 +8,7 @@ import { translateRegion } from '@/utils/community/community-text';
 /** Groups `entries` under translated region names, starting with the phone's own region. */
 export function useRegionGroups(entries: readonly CommunityEntry[]): RegionGroup[] {
   const { t } = useTranslation();
-  const homeCountry = useStore(useServices().regions.store, (state) => state.deviceRegions[0]);
+  const [homeCountry] = useDeviceRegions();
   return groupByRegion(entries, homeCountry).map((group) => ({
     ...group,
     region: translateRegion(group.region, t),

@@ -1,5 +1,6 @@
 import type { Community } from '@/types/directory.types';
 import type { CommunityEntry, CommunityStatus } from '@/types/updates.types';
+import { groupBy } from '@/utils/group-by';
 
 import { formatCommunityId } from './community-text';
 
@@ -54,12 +55,10 @@ export function groupByRegion(
     ?.community.region;
   const getRank = (group: RegionGroup): number =>
     group.region === homeRegion ? entries.length : group.entries.length;
-  return [...new Set(entries.map(({ community }) => community.region))]
-    .map((region) => ({
+  return [...groupBy(entries, ({ community }) => community.region)]
+    .map(([region, regionEntries]) => ({
       region,
-      entries: entries
-        .filter(({ community }) => community.region === region)
-        .sort((first, second) => first.name.localeCompare(second.name)),
+      entries: regionEntries.sort((first, second) => first.name.localeCompare(second.name)),
     }))
     .sort((first, second) => getRank(second) - getRank(first));
 }

@@ -2,6 +2,7 @@ import type { TFunction } from 'i18next';
 
 import type { Community } from '@/types/directory.types';
 import { formatSize } from '@/utils/format-size';
+import { joinDetails } from '@/utils/join-details';
 
 /** Returns "Boro Park" for `boro-park`. */
 export function formatCommunityId(communityId: string): string {
@@ -25,5 +26,8 @@ export function translateRegion(region: string, t: TFunction): string {
 
 /** Returns "18,250 listings · 3.1 MB". */
 export function describeContents({ listingCount, sizeBytes }: Community, t: TFunction): string {
-  return `${t('communities.listingCount', { count: listingCount })} · ${formatSize(sizeBytes, t)}`;
+  return joinDetails(
+    t('communities.listingCount', { count: listingCount }),
+    formatSize(sizeBytes, t),
+  );
 }

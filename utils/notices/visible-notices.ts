@@ -1,7 +1,9 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
 import type { Notice } from '@/types/notice.types';
 import type { Preferences } from '@/types/preferences.types';
 
-const RETENTION_MS = 30 * 24 * 60 * 60 * 1000;
+const RETENTION_MS = 30 * millisecondsInDay;
 
 /** Keeps the selected communities' notices until 30 days after their end or publish date. */
 export function filterVisibleNotices<Item extends Notice>(

@@ -11,6 +11,7 @@ import { SPACING } from '@/config/theme';
 import type { CommunityEntry } from '@/types/updates.types';
 import { describeContents } from '@/utils/community/community-text';
 import { formatSizeProgress } from '@/utils/format-size';
+import { joinDetails } from '@/utils/join-details';
 
 import { DownloadButton } from './download-button';
 import { FailureMessage } from './failure-message';
@@ -30,7 +31,7 @@ function describeStatus({ status, community }: CommunityEntry, t: TFunction): st
   const label = t(`communities.status.${status.phase}`);
   if (status.phase !== 'downloading') return label;
   const { sizeBytes } = community;
-  return `${label} · ${formatSizeProgress(status.fraction * sizeBytes, sizeBytes, t)}`;
+  return joinDetails(label, formatSizeProgress(status.fraction * sizeBytes, sizeBytes, t));
 }
 
 function DetailLine({ entry }: { entry: CommunityEntry }): ReactNode {

@@ -2,9 +2,7 @@ import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { SourceBadge } from '@/components/common/source-badge';
 import { RecentCallsSection } from '@/components/modules/recents/recent-calls-section';
-import { Badge } from '@/components/ui/badge';
 import { Button } from '@/components/ui/button';
 import { ButtonGroup } from '@/components/ui/button-group';
 import { Gutter } from '@/components/ui/gutter';
@@ -13,7 +11,6 @@ import { useCardActions } from '@/hooks/listing/use-card-actions';
 import { useNumberBlocking } from '@/hooks/use-number-blocking';
 import { useTheme } from '@/hooks/use-theme';
 import type { ContactCard } from '@/types/listing-detail.types';
-import { getOtherName } from '@/utils/listing/listing-names';
 
 import { CopyButton } from './copy-button';
 import { DetailHeader } from './detail-header';
@@ -21,7 +18,6 @@ import { DetailLayout } from './detail-layout';
 import { ExportButton } from './export-button';
 import { FavouriteButton } from './favourite-button';
 import { FieldCard } from './field-card';
-import { ListingBadges } from './listing-badges';
 import { ListingNotes } from './listing-notes';
 import { QuickActions } from './quick-actions';
 import { RelatedListings } from './related-listings';
@@ -57,17 +53,7 @@ export function CardDetail({ card }: { card: ContactCard }): ReactNode {
       footer={hasFooter && buttons}
     >
       <Gutter gap={isCompact ? SPACING.md : SPACING.lg}>
-        <DetailHeader
-          card={card}
-          isBusiness={listing?.kind === 'business'}
-          otherName={listing && getOtherName(listing, card.name)}
-          badges={
-            <>
-              {listing ? <ListingBadges listing={listing} /> : <SourceBadge source="contact" />}
-              {isBlocked && <Badge tone="danger" icon="ban" label={t('listing.blocked')} />}
-            </>
-          }
-        />
+        <DetailHeader card={card} isBlocked={isBlocked} />
         <QuickActions card={card} />
         <FieldCard card={card} />
         {!hasFooter && buttons}

@@ -26,6 +26,7 @@ export function BusinessTypeChips({
 }: BusinessTypeChipsProps): ReactNode {
   const { t } = useTranslation();
   const { gutter } = useTheme();
+  // `toggleType` keeps `knownType` current, so a difference means a selection made elsewhere.
   const [{ knownType, frontType }, setOrder] = useState({
     knownType: selectedType,
     frontType: selectedType,
