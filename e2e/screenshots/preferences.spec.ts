@@ -44,7 +44,7 @@ test('phone role warnings', async ({ page, openApp, t, captureScreen }) => {
     return services.permissions.refreshStatuses();
   });
   await captureScreen('preferences-call-screen-warning');
-  await page.getByText(t('preferences.notices.deniedTitle')).scrollIntoViewIfNeeded();
+  await page.getByText(t('notices.notificationsOffTitle')).scrollIntoViewIfNeeded();
   await captureScreen('preferences-notifications-off');
 });
 

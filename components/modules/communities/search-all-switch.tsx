@@ -25,7 +25,7 @@ export function SearchAllSwitch({
     <SwitchRow
       {...props}
       title={t('communities.searchAll.title')}
-      subtitle={t('communities.searchAll.subtitle', { communityCount: entries.length, size })}
+      subtitle={t('communities.searchAll.subtitle', { count: entries.length, size })}
       hasDivider={hasDivider}
     />
   );

@@ -22,7 +22,7 @@ export function NoticesPlaceholder({ refresh }: { refresh: NoticeRefresh }): Rea
         title={t('notices.emptyTitle')}
         message={t(hasCommunity ? 'notices.emptyMessage' : 'notices.noCommunityMessage')}
         action={{
-          label: t('notices.chooseCommunities'),
+          label: t('communities.noneSelected.action'),
           icon: 'people-outline',
           onPress: () => navigation.navigate('Communities'),
         }}

@@ -10,10 +10,11 @@ import { PressableBase } from '@/components/ui/pressable-base';
 import { RADII, SPACING } from '@/config/theme';
 import type { NoticeRefresh } from '@/hooks/notices/use-notice-refresh';
 import { useLanguage } from '@/hooks/use-language';
-import { usePermission } from '@/hooks/use-permission';
 import { useTheme } from '@/hooks/use-theme';
 import { useToday } from '@/hooks/use-today';
 import { formatDayAndTime, formatTime } from '@/utils/date/format-date';
+
+import { NotificationsOffBanner } from './notifications-off-banner';
 
 /** A button as well as a label, because a D-pad cannot pull to refresh. */
 function RefreshBar({ refresh }: { refresh: NoticeRefresh }): ReactNode {
@@ -56,7 +57,6 @@ function RefreshBar({ refresh }: { refresh: NoticeRefresh }): ReactNode {
 
 export function NoticesStatus({ refresh }: { refresh: NoticeRefresh }): ReactNode {
   const { t } = useTranslation();
-  const { status, requestPermission } = usePermission('notifications');
   return (
     <Gutter gap={SPACING.sm}>
       <RefreshBar refresh={refresh} />
@@ -68,15 +68,7 @@ export function NoticesStatus({ refresh }: { refresh: NoticeRefresh }): ReactNod
           message={refresh.failureMessage}
         />
       )}
-      {status !== null && status !== 'allowed' && (
-        <Banner
-          tone="warning"
-          icon="notifications-off-outline"
-          title={t('notices.notificationsOffTitle')}
-          message={t('notices.notificationsOffMessage')}
-          action={{ label: t('notices.allowNotifications'), onPress: requestPermission }}
-        />
-      )}
+      <NotificationsOffBanner />
     </Gutter>
   );
 }
