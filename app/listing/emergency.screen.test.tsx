@@ -59,6 +59,18 @@ test('hands the call to the system dialer before onboarding ends', async () => {
   expect(telecom.listRequests('externalDialer')).toEqual(['911']);
 });
 
+test.each([
+  ['the dialer role', ({ phone }) => phone.telecom.setRole('notHeld')],
+  [
+    'the Phone permission',
+    ({ phone }) => phone.runtimePermissions.store.setState({ phone: 'denied' }),
+  ],
+])('without %s, says that a call needs a second press', async (_description, prepare) => {
+  await openEmergency({ prepare });
+
+  expect(await screen.findByText(/Press Call there/)).toBeOnTheScreen();
+});
+
 test('links to the dial pad before onboarding ends', async () => {
   await openEmergency({ isFreshInstall: true });
 

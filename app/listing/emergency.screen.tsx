@@ -9,12 +9,15 @@ import { Button } from '@/components/ui/button';
 import { Gutter } from '@/components/ui/gutter';
 import { ScrollScreen } from '@/components/ui/scroll-screen';
 import { useDialerRole } from '@/hooks/use-dialer-role';
+import { usePermission } from '@/hooks/use-permission';
 import { usePreference } from '@/hooks/use-preference';
 
 export function EmergencyScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { role } = useDialerRole();
+  const phonePermission = usePermission('phone');
+  const canPlaceCalls = role === 'held' && phonePermission.status === 'allowed';
   const isOnboardingComplete = usePreference('isOnboardingComplete');
 
   return (
@@ -32,7 +35,7 @@ export function EmergencyScreen(): ReactNode {
         )
       }
     >
-      {role !== null && role !== 'held' && (
+      {role !== null && !canPlaceCalls && (
         <Gutter>
           <Banner tone="warning" message={t('emergency.handOff')} />
         </Gutter>
