@@ -69,6 +69,19 @@ test('Add call dials a second call and holds the first', async ({ page, openApp 
   await expect(callScreen.getByText('On hold')).toBeVisible();
 });
 
+test('in Hebrew, Answer stays right of Decline, as on the native call screen', async ({
+  page,
+  openApp,
+}) => {
+  await openApp({ preferences: { language: 'he' } });
+
+  const callScreen = await ringPhone(page, ROSENFELD);
+
+  const answerBox = await callScreen.getByRole('button', { name: 'מענה' }).boundingBox();
+  const declineBox = await callScreen.getByRole('button', { name: 'דחייה' }).boundingBox();
+  expect(answerBox.x).toBeGreaterThan(declineBox.x);
+});
+
 test.describe('on a 320 x 480 screen with the largest text', () => {
   test.use({ viewport: { width: 320, height: 480 }, fontScale: 2 });
 

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
+import { DirectionView } from '@/components/ui/direction-view';
 import { SPACING } from '@/config/theme';
 import { useCallCommand } from '@/hooks/call/use-call-command';
 import { useCallServices } from '@/hooks/call/use-call-services';
@@ -43,14 +44,17 @@ export function IncomingCallControls({ call }: { call: Call }): ReactNode {
           />
         )}
       </View>
-      <CallControlRow isSpread>
-        <EndCallControl call={call} />
-        <HandsetControl
-          type="connect"
-          label={t(willHold ? 'call.actions.holdAndAnswer' : 'call.actions.answer')}
-          onPress={() => runCommand('answer call', (telecom) => telecom.answerCall(call.id))}
-        />
-      </CallControlRow>
+      {/* The native call screen does not mirror these, and they must not swap under a finger. */}
+      <DirectionView direction="ltr">
+        <CallControlRow isSpread>
+          <EndCallControl call={call} />
+          <HandsetControl
+            type="connect"
+            label={t(willHold ? 'call.actions.holdAndAnswer' : 'call.actions.answer')}
+            onPress={() => runCommand('answer call', (telecom) => telecom.answerCall(call.id))}
+          />
+        </CallControlRow>
+      </DirectionView>
     </>
   );
 }
