@@ -39,6 +39,16 @@ test('prefers the explanation of the system', async () => {
   expect(screen.getByRole('alert')).toHaveTextContent('Mobile network not available');
 });
 
+test('explains a failure by the label of the system if it has no description', async () => {
+  await endOutgoingCall(({ failCall, store }) => {
+    failCall('error');
+    const { lastDisconnect } = store.getState();
+    store.setState({ lastDisconnect: { ...lastDisconnect, label: 'Invalid number' } });
+  });
+
+  expect(screen.getByRole('alert')).toHaveTextContent('Invalid number');
+});
+
 test('Call again dials the failed number', async () => {
   const telecom = await endOutgoingCall(({ failCall }) => failCall('busy'));
 

@@ -169,6 +169,15 @@ describe('call waiting', () => {
     expect(screen.getByText('Dovid Rosenfeld')).toBeVisible();
   });
 
+  test('does not show an unanswered outgoing call as ongoing', async () => {
+    const { telecom } = (await renderCallRoot()).phone;
+    await runAndSettle(() => telecom.placeCall(ROSENFELD));
+
+    await runAndSettle(() => telecom.ring(ADLER));
+
+    expect(screen.getByText('Calling…')).toBeVisible();
+  });
+
   test('Hold & answer holds the current call', async () => {
     const telecom = await receiveWaitingCall();
 

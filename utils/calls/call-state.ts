@@ -10,6 +10,17 @@ export function getPrimaryCall({ calls, primaryCallId }: TelecomState): Call | n
   return calls.find(({ id }) => id === primaryCallId) ?? calls[0] ?? null;
 }
 
+/** A key of the `call.status` translations. */
+export type CallStatus = 'incoming' | 'dialing' | 'ongoing' | 'onHold' | 'ending' | 'ended';
+
+export function getCallStatus({ state, connectedAtMs }: Call): CallStatus {
+  if (state === 'ringing') return 'incoming';
+  if (state === 'holding') return 'onHold';
+  if (state === 'disconnecting') return 'ending';
+  if (state === 'disconnected') return 'ended';
+  return connectedAtMs === null ? 'dialing' : 'ongoing';
+}
+
 /** Automated menus can take tones before the network reports the call as answered. */
 export function canSendTones({ state }: Call): boolean {
   return state === 'active' || state === 'dialing';

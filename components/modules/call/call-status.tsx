@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/ui/app-text';
 import { MAX_CONTROL_FONT_SCALE } from '@/config/theme';
 import type { Call, CallDisconnect, DisconnectCause } from '@/types/telecom.types';
-import { isFailureCause } from '@/utils/calls/call-state';
+import { getCallStatus, isFailureCause } from '@/utils/calls/call-state';
 
 import { CallTimer } from './call-timer';
 import { IconLine } from './icon-line';
@@ -33,9 +33,11 @@ function StatusText({ children }: { children: string }): ReactNode {
 
 export function LiveCallStatus({ call }: { call: Call }): ReactNode {
   const { t } = useTranslation();
-  if (call.state === 'disconnecting') return <StatusText>{t('call.status.ending')}</StatusText>;
-  if (call.connectedAtMs === null) return <StatusText>{t('call.status.dialing')}</StatusText>;
-  if (call.state !== 'holding') return <CallTimer connectedAtMs={call.connectedAtMs} />;
+  const status = getCallStatus(call);
+  if (status === 'ongoing' && call.connectedAtMs !== null) {
+    return <CallTimer connectedAtMs={call.connectedAtMs} />;
+  }
+  if (status !== 'onHold') return <StatusText>{t(`call.status.${status}`)}</StatusText>;
   return (
     <IconLine icon="pause-circle" {...STATUS_TEXT} color="warning">
       {t('call.status.onHold')}
@@ -45,16 +47,18 @@ export function LiveCallStatus({ call }: { call: Call }): ReactNode {
 
 export function EndedCallStatus({ disconnect }: { disconnect: CallDisconnect }): ReactNode {
   const { t } = useTranslation();
-  const { call, cause, description, disconnectedAtMs } = disconnect;
+  const { call, cause, description, label, disconnectedAtMs } = disconnect;
 
   if (isFailureCause(cause)) {
+    // The label of a busy line would only repeat the title.
+    const systemText = description ?? (cause === 'busy' ? null : label);
     return (
       <>
         <IconLine icon="alert-circle" {...STATUS_TEXT} color="warning">
           {t(`call.failure.${cause}.title`)}
         </IconLine>
         <AppText role="alert" color="textSecondary" isCentered>
-          {description || t(`call.failure.${cause}.message`)}
+          {systemText ?? t(`call.failure.${cause}.message`)}
         </AppText>
       </>
     );

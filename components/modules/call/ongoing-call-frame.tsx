@@ -13,6 +13,7 @@ import { useOngoingCall } from '@/hooks/use-ongoing-call';
 import { useDeviceRegions } from '@/hooks/use-device-regions';
 import { useTheme } from '@/hooks/use-theme';
 import type { Call } from '@/types/telecom.types';
+import { getCallStatus } from '@/utils/calls/call-state';
 import { getPartyTitle } from '@/utils/calls/party-text';
 
 import { CallTimer } from './call-timer';
@@ -23,15 +24,15 @@ const TEXT_PROPS = {
   maxFontSizeMultiplier: MAX_CONTROL_FONT_SCALE,
 } as const;
 
-function BarStatus({ call: { state, connectedAtMs } }: { call: Call }): ReactNode {
+function BarStatus({ call }: { call: Call }): ReactNode {
   const { t } = useTranslation();
-  if (connectedAtMs !== null && state !== 'holding') {
-    return <CallTimer connectedAtMs={connectedAtMs} variant="secondary" color="onCall" />;
+  const status = getCallStatus(call);
+  if (status === 'ongoing' && call.connectedAtMs !== null) {
+    return <CallTimer connectedAtMs={call.connectedAtMs} variant="secondary" color="onCall" />;
   }
-  const unconnectedStatus = state === 'ringing' ? 'incoming' : 'dialing';
   return (
     <AppText variant="secondary" {...TEXT_PROPS}>
-      {t(`call.status.${state === 'holding' ? 'onHold' : unconnectedStatus}`)}
+      {t(`call.status.${status}`)}
     </AppText>
   );
 }

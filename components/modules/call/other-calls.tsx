@@ -8,6 +8,7 @@ import { MAX_CONTROL_FONT_SCALE, SPACING } from '@/config/theme';
 import { usePartyTitle } from '@/hooks/call/use-party-title';
 import { useTelecomState } from '@/hooks/call/use-telecom-state';
 import type { Call } from '@/types/telecom.types';
+import { getCallStatus } from '@/utils/calls/call-state';
 
 import { PartyAvatar } from './call-avatar';
 import { CallTimer } from './call-timer';
@@ -35,7 +36,7 @@ function OtherCallCard({ call }: { call: Call }): ReactNode {
           maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
           color={isHeld ? 'warning' : 'success'}
         >
-          {t(isHeld ? 'call.status.onHold' : 'call.status.ongoing')}
+          {t(`call.status.${getCallStatus(call)}`)}
         </IconLine>
       </Row>
     </Card>
