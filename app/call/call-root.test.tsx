@@ -78,6 +78,25 @@ describe('after a rendering error', () => {
     expect(telecom.store.getState().calls).toEqual([]);
   });
 
+  test('a held call can be resumed', async () => {
+    const telecom = await startProcessForCall();
+    await pressControl('Answer');
+    await runAndSettle(() => telecom.setCallHeld(telecom.store.getState().calls[0].id, true));
+
+    await pressControl('Resume');
+
+    expect(telecom.store.getState().calls).toMatchObject([{ state: 'active' }]);
+  });
+
+  test('the title omits the digits after a pause', async () => {
+    const telecom = await startProcessForCall();
+    await pressControl('Decline');
+
+    await runAndSettle(() => telecom.placeCall('+17185550164,4321'));
+
+    expect(screen.getByRole('heading')).toHaveTextContent('\u2066(718) 555-0164\u2069');
+  });
+
   test('the full screen can be tried again', async () => {
     await startProcessForCall();
     renderGradient.mockRestore();

@@ -1,81 +1,100 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, Text, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { OPACITY, PALETTES, RADII, SPACING, TYPOGRAPHY } from '@/config/theme';
+import {
+  FallbackAvatar,
+  FallbackButton,
+  FallbackHandset,
+  FallbackText,
+} from '@/components/modules/call/fallback-primitives';
+import { CALL_GRADIENT, SIZES, SPACING } from '@/config/theme';
 import { useCallServices } from '@/hooks/call/use-call-services';
+import { usePartyTitle } from '@/hooks/call/use-party-title';
 import { useTelecomState } from '@/hooks/call/use-telecom-state';
-import { getPrimaryCall } from '@/utils/calls/call-state';
+import type { Call } from '@/types/telecom.types';
+import { getCallStatus, getPrimaryCall } from '@/utils/calls/call-state';
+import { formatPartyNumber } from '@/utils/calls/party-text';
+import { joinDetails } from '@/utils/join-details';
 import { runDetached } from '@/utils/report-error';
 
-const { colors } = PALETTES.call;
+/** Exceeds the system bars, whose insets are unknown without the safe area provider. */
+const SYSTEM_BAR_CLEARANCE = 56;
 
-interface PlainButtonProps {
-  label: string;
-  backgroundColor: string;
-  onPress(): void;
-}
-
-function PlainButton({ label, backgroundColor, onPress }: PlainButtonProps): ReactNode {
+function CallDescription({ call }: { call: Call }): ReactNode {
+  const { t } = useTranslation();
+  const { deviceRegions } = useCallServices();
+  const title = usePartyTitle(call);
+  const { caller, number } = call;
   return (
-    <Pressable
-      role="button"
-      onPress={onPress}
-      style={({ pressed }) => [styles.button, { backgroundColor }, pressed && styles.pressed]}
-    >
-      <Text style={styles.text}>{label}</Text>
-    </Pressable>
+    <ScrollView contentContainerStyle={styles.description}>
+      <FallbackText color="textSecondary">{t(`call.status.${getCallStatus(call)}`)}</FallbackText>
+      <FallbackAvatar />
+      <FallbackText role="heading" variant="display" numberOfLines={3}>
+        {title}
+      </FallbackText>
+      {caller && (
+        <FallbackText color="textSecondary">
+          {joinDetails(caller.communityName, number && formatPartyNumber(number, deviceRegions))}
+        </FallbackText>
+      )}
+      {!!caller?.addressLine && <FallbackText>{caller.addressLine}</FallbackText>}
+    </ScrollView>
   );
 }
 
-/** Replaces a call screen that failed to render, so it uses none of the app's own components. */
-export function FallbackCallScreen({ onRetry }: { onRetry(): void }): ReactNode {
+/** In the positions of the full screens, so a second tap on Answer does not reach End. */
+function Handsets({ call: { id, state } }: { call: Call }): ReactNode {
   const { t } = useTranslation();
   const { telecom } = useCallServices();
-  const call = getPrimaryCall(useTelecomState());
-  const isRinging = call?.state === 'ringing';
-
   return (
-    <View style={styles.screen}>
-      <Text role="heading" numberOfLines={2} style={styles.text}>
-        {call
-          ? (call.caller?.name ?? call.number ?? t('call.party.unknown'))
-          : t('call.status.ended')}
-      </Text>
-      {isRinging && (
-        <PlainButton
+    <View style={[styles.handsets, { direction: 'ltr' }]}>
+      <FallbackHandset
+        type="disconnect"
+        label={t(state === 'ringing' ? 'call.actions.decline' : 'call.actions.end')}
+        onPress={() => runDetached('end call', telecom.endCall(id))}
+      />
+      {state === 'ringing' && (
+        <FallbackHandset
+          type="connect"
           label={t('call.actions.answer')}
-          backgroundColor={colors.call}
-          onPress={() => runDetached('answer call', telecom.answerCall(call.id))}
+          onPress={() => runDetached('answer call', telecom.answerCall(id))}
         />
       )}
-      {call && (
-        <PlainButton
-          label={t(isRinging ? 'call.actions.decline' : 'call.actions.end')}
-          backgroundColor={colors.dangerButton}
-          onPress={() => runDetached('end call', telecom.endCall(call.id))}
-        />
-      )}
-      {call && (
-        <PlainButton
-          label={t('call.actions.showAllControls')}
-          backgroundColor={colors.surface}
-          onPress={onRetry}
+      {state === 'holding' && (
+        <FallbackHandset
+          type="connect"
+          label={t('call.actions.resume')}
+          onPress={() => runDetached('resume call', telecom.setCallHeld(id, false))}
         />
       )}
     </View>
   );
 }
 
+/** Replaces a call screen that failed to render. */
+export function FallbackCallScreen({ onRetry }: { onRetry(): void }): ReactNode {
+  const { t } = useTranslation();
+  const state = useTelecomState();
+  const liveCall = getPrimaryCall(state);
+  const call = liveCall ?? state.lastDisconnect?.call;
+
+  return (
+    <View style={styles.screen}>
+      {call && <CallDescription call={call} />}
+      {liveCall && (
+        <View style={styles.controls}>
+          <FallbackButton label={t('call.actions.showAllControls')} onPress={onRetry} />
+          <Handsets key={liveCall.id} call={liveCall} />
+        </View>
+      )}
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
-  screen: {
-    flex: 1,
-    justifyContent: 'center',
-    gap: SPACING.xxl,
-    padding: SPACING.xxxl,
-    backgroundColor: colors.background,
-  },
-  button: { padding: SPACING.lg, borderRadius: RADII.pill },
-  pressed: { opacity: OPACITY.pressed },
-  text: { color: colors.text, fontSize: TYPOGRAPHY.heading.fontSize, textAlign: 'center' },
+  screen: { flex: 1, paddingVertical: SYSTEM_BAR_CLEARANCE, backgroundColor: CALL_GRADIENT[1] },
+  description: { gap: SPACING.sm, padding: SPACING.lg },
+  controls: { alignItems: 'center', gap: SPACING.xxl },
+  handsets: { flexDirection: 'row', gap: SIZES.callControlColumn + 2 * SPACING.sm },
 });

@@ -99,6 +99,28 @@ test('two calls', async ({ page, openApp, captureScreen, t }) => {
   await captureScreen('two-calls-participants');
 });
 
+test('a call after a rendering error', async ({ page, openApp, captureScreen, t }) => {
+  await openApp();
+  // The call root subscribes to this event inside its error boundary.
+  await page.evaluate(() => {
+    const { addListener } = phone.telecom;
+    phone.telecom.addListener = (eventName, listener) => {
+      if (eventName === 'onRootResumed') throw new Error(`unsupported event ${eventName}`);
+      return addListener(eventName, listener);
+    };
+  });
+
+  await ringInstead(page, '+18455550142');
+  await page.getByRole('button', { name: t('call.actions.showAllControls') }).waitFor();
+  await captureScreen('fallback-incoming');
+
+  await pressButton(page, t('call.actions.answer'));
+  await captureScreen('fallback-in-call');
+
+  await page.evaluate(() => phone.telecom.hangUpRemotely());
+  await captureScreen('fallback-ended');
+});
+
 test('a call in landscape', async ({ page, openApp, captureScreen, t }) => {
   await page.setViewportSize({ width: 720, height: 360 });
   await openApp();

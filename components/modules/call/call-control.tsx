@@ -5,7 +5,7 @@ import { RoundButton, type RoundButtonProps } from '@/components/ui/round-button
 import { SIZES, SPACING } from '@/config/theme';
 import { useTheme } from '@/hooks/use-theme';
 
-const HANDSET_ICON_SIZE = { regular: 32, compact: 26 };
+export const HANDSET_ICON_SIZE = { regular: 32, compact: 26 };
 
 /** Turns the `call` icon into the symbol for ending a call. */
 export const LOWERED_HANDSET_STYLE = { transform: [{ rotate: '135deg' }] };
