@@ -2,7 +2,6 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import type { CallDependencies } from '@/types/dependencies.types';
 
-import { createExternalApps } from './external-apps.adapter';
 import { createHaptics } from './haptics.adapter';
 import { createLocale } from './locale.adapter';
 import { createTelecom } from './telecom.adapter';
@@ -13,6 +12,5 @@ export function createCallDependencies(): CallDependencies {
     keyValueStorage: AsyncStorage,
     locale: createLocale(),
     haptics: createHaptics(),
-    externalApps: createExternalApps(),
   };
 }

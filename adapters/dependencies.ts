@@ -3,6 +3,7 @@ import type { CallDependencies, Dependencies } from '@/types/dependencies.types'
 import { createAddressBook } from './address-book.adapter';
 import { createBackend } from './backend.adapter';
 import { createClipboard } from './clipboard.adapter';
+import { createExternalApps } from './external-apps.adapter';
 import { createFiles } from './files.adapter';
 import { createLifecycle } from './lifecycle.adapter';
 import { createNetwork } from './network.adapter';
@@ -18,6 +19,7 @@ export function createDependencies(callDependencies: CallDependencies): Dependen
     addressBook: createAddressBook(),
     backend: createBackend(apiUrl),
     clipboard: createClipboard(),
+    externalApps: createExternalApps(),
     files: createFiles(),
     lifecycle: createLifecycle(),
     network: createNetwork(),

@@ -15,7 +15,6 @@ export interface CallDependencies {
   keyValueStorage: KeyValueStorage;
   locale: DeviceLocale;
   haptics: Haptics;
-  externalApps: ExternalApps;
 }
 
 /** Everything outside the app: adapters on a phone, stand-ins in the preview and in tests. */
@@ -23,6 +22,7 @@ export interface Dependencies extends CallDependencies {
   addressBook: AddressBook;
   backend: Backend;
   clipboard: Clipboard;
+  externalApps: ExternalApps;
   files: Files;
   lifecycle: AppLifecycle;
   network: Network;
