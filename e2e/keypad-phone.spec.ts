@@ -34,7 +34,7 @@ function getButton(page, name) {
 }
 
 function getPlacedCalls(page) {
-  return page.evaluate(() => phone.telecom.store.getState().calls.map(({ number }) => number));
+  return page.evaluate(() => phone.telecom.listRequests('call'));
 }
 
 test.beforeEach(({ openApp }) => openApp());
@@ -125,34 +125,25 @@ test('a sheet is used without touch', async ({ page }) => {
   await expect(getButton(page, 'Number: 411,')).toBeVisible();
 });
 
-function listCalls(page) {
-  return page.evaluate(() => phone.telecom.listRequests('call'));
-}
-
-test('the Call key calls the focused emergency number', async ({ page, openApp }) => {
-  await openApp();
+test('the Call key calls the focused emergency number', async ({ page }) => {
   await activateControl(page.getByRole('button', { name: 'Emergency' }));
   await moveFocusTo(page.getByRole('button', { name: /^Call .*911/ }));
 
   await pressHardwareKeys(page, ['call']);
 
-  await expect.poll(() => listCalls(page)).toEqual(['911']);
+  await expect.poll(() => getPlacedCalls(page)).toEqual(['911']);
 });
 
 for (const [keys, expectedNumber] of [
   [['call'], '+18455550171'],
   [['6', 'call'], '4352626'],
 ]) {
-  test(`with a match focused, the keys ${keys} call ${expectedNumber}`, async ({
-    page,
-    openApp,
-  }) => {
-    await openApp();
+  test(`with a match focused, the keys ${keys} call ${expectedNumber}`, async ({ page }) => {
     await pressHardwareKeys(page, '435262');
     await moveFocusTo(page.getByRole('button', { name: /^Shaindy Gelbman/ }));
 
     await pressHardwareKeys(page, keys);
 
-    await expect.poll(() => listCalls(page)).toEqual([expectedNumber]);
+    await expect.poll(() => getPlacedCalls(page)).toEqual([expectedNumber]);
   });
 }
