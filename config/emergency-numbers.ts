@@ -8,6 +8,7 @@ type CountryNumbers = Partial<Record<PublicEmergencyNumber['service'], string>>;
 /** Mobile networks route 112 to the local emergency services in nearly every country. */
 const DEFAULT_NUMBERS: CountryNumbers = { general: '112' };
 
+/** libphonenumber's short number metadata lists each as an emergency number of its country. */
 const NUMBERS_BY_COUNTRY: Partial<Record<string, CountryNumbers>> = {
   AR: { general: '911', ambulance: '107', fire: '100' },
   AT: { general: '112', ambulance: '144', police: '133', fire: '122' },
