@@ -29,6 +29,8 @@ function getCallStates(telecom) {
   return telecom.store.getState().calls.map(({ number, state }) => [number, state]);
 }
 
+afterEach(() => jest.restoreAllMocks());
+
 describe('the caller', () => {
   test('acceptance 3: a listed number shows the listing, its address and its community', async () => {
     await receiveCall(ROSENFELD);
@@ -122,6 +124,7 @@ test('a call is missed when the caller hangs up', async () => {
 });
 
 test('a failure to answer is shown, and Answer stays', async () => {
+  jest.spyOn(console, 'warn').mockImplementation();
   const telecom = await receiveCall(ROSENFELD);
   telecom.store.setState({ failingMethods: ['answerCall'] });
 

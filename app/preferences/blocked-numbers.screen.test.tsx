@@ -19,6 +19,8 @@ async function submitNumber(text) {
   await pressControl('Block');
 }
 
+afterEach(() => jest.restoreAllMocks());
+
 test('blocks a typed number and lists it by name', async () => {
   await openBlockedNumbers();
 
@@ -39,6 +41,7 @@ test.each([
 });
 
 test('keeps the typed number if blocking fails', async () => {
+  jest.spyOn(console, 'warn').mockImplementation();
   await openBlockedNumbers(({ store }) => store.setState({ failingMethods: ['blockNumber'] }));
 
   await submitNumber('8455550142');
@@ -71,6 +74,7 @@ test('explains that blocking needs the dialer role', async () => {
 });
 
 test('a failed read can be retried', async () => {
+  jest.spyOn(console, 'warn').mockImplementation();
   const telecom = await openBlockedNumbers(({ store }) =>
     store.setState({ failingMethods: ['listBlockedNumbers'] }),
   );
