@@ -40,7 +40,7 @@ globalThis.services = createServices({
   ...phone,
   backend: simulateNetwork(createBackend(apiUrl), phone.network),
   keyValueStorage: AsyncStorage,
-  sqlite: createWasmSqlite({ isPersistent: parameters.get('database') !== 'memory' }),
+  sqlite: createWasmSqlite(),
 });
 
 forwardKeyboardToPhone(phone.telecom);

@@ -1,8 +1,8 @@
 import type { StoreApi } from 'zustand/vanilla';
 
+import { DATABASE_CACHE_NAME } from '@/dev/stand-ins/database-cache';
 import { createFakePhone, type FakePhone } from '@/dev/stand-ins/fake-phone';
 import { SAMPLE_CONTACTS } from '@/dev/stand-ins/sample-contacts';
-import { DATABASE_CACHE_NAME } from '@/dev/stand-ins/wasm-sqlite';
 import { SAMPLE_CALL_HISTORY } from '@/dev/telecom/sample-call-history';
 
 function persistStore<State>(name: string, store: StoreApi<State>): void {

@@ -5,21 +5,16 @@ import type { SqliteConnection, SqlValue } from '@/types/sqlite.types';
 
 // SQLite's classic script, which defines sqlite3InitModule. Metro cannot bundle the ES module build.
 import '../../node_modules/@sqlite.org/sqlite-wasm/sqlite-wasm/jswasm/sqlite3.js';
+import { DATABASE_CACHE_NAME } from './database-cache';
 
 /** The package's types omit this function of the C API. */
 type Sqlite3 = Sqlite3Static & { capi: { sqlite3_get_autocommit(database: Database): number } };
 
 declare const sqlite3InitModule: (options: { wasmBinary: ArrayBuffer }) => Promise<Sqlite3>;
 
-interface ConnectionOptions {
-  wasmUrl: string;
-  databaseName: string;
-  /** The Cache Storage cache that receives a copy after each commit. Null saves nothing. */
-  cacheName: string | null;
-}
-
 export interface SqliteWorker {
-  openConnection(options: ConnectionOptions): Promise<SqliteConnection & ProxyMarked>;
+  /** The connection works in memory, and saves each commit to Cache Storage. */
+  openConnection(databaseName: string, wasmUrl: string): Promise<SqliteConnection & ProxyMarked>;
 }
 
 let sqlite3Promise: Promise<Sqlite3> | undefined;
@@ -68,10 +63,10 @@ function createConnection(
 }
 
 const worker: SqliteWorker = {
-  async openConnection({ wasmUrl, databaseName, cacheName }) {
+  async openConnection(databaseName, wasmUrl) {
     const sqlite3 = await (sqlite3Promise ??= loadSqlite3(wasmUrl));
-    const cache = cacheName ? await caches.open(cacheName) : null;
-    const response = await cache?.match(`/${databaseName}`);
+    const cache = await caches.open(DATABASE_CACHE_NAME);
+    const response = await cache.match(`/${databaseName}`);
     // A new file name for each connection keeps a deleted database from being opened again.
     const fileName = `/${fileCount++}-${databaseName}`;
     if (response) {
@@ -80,7 +75,6 @@ const worker: SqliteWorker = {
     const database = new sqlite3.oo1.DB(fileName);
 
     async function saveDatabase(): Promise<void> {
-      if (!cache) return;
       const bytes = sqlite3.capi.sqlite3_js_db_export(database) as Uint8Array<ArrayBuffer>;
       await cache.put(`/${databaseName}`, new Response(bytes));
     }
