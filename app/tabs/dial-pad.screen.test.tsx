@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { TextInput } from 'react-native';
 
 import { buildContact } from '@/dev/stand-ins/fake-address-book';
@@ -75,6 +75,23 @@ describe('the number field', () => {
 });
 
 describe('the keys', () => {
+  test('type when the finger lands', async () => {
+    await renderDialPad();
+
+    await act(async () => fireEvent(screen.getByLabelText('#'), 'pressIn'));
+
+    expect(screen.getByLabelText('Number: #')).toBeOnTheScreen();
+  });
+
+  test('type once for each touch', async () => {
+    await renderDialPad();
+
+    await userEvent.press(screen.getByLabelText('#'));
+    await userEvent.press(screen.getByLabelText('#'));
+
+    expect(screen.getByLabelText('Number: ##')).toBeOnTheScreen();
+  });
+
   test('play their tones', async () => {
     const { phone } = await renderDialPad();
 
@@ -86,7 +103,6 @@ describe('the keys', () => {
   test('play a light haptic effect, and a medium one on a long press', async () => {
     const { phone } = await renderDialPad();
 
-    await typeKeys('5');
     await longPressControl('0');
 
     expect(phone.haptics.playedEffects).toEqual(['light', 'medium']);

@@ -14,6 +14,8 @@ import type { KeypadDigit } from '@/types/telecom.types';
 import { getLongPressAction } from '@/utils/dial-pad/long-press';
 import { KEYPAD_LETTERS } from '@/utils/text/keypad';
 
+import { useImmediatePress } from './use-immediate-press';
+
 interface KeyCaptionProps {
   digit: KeypadDigit;
   hasLongPress: boolean;
@@ -54,10 +56,30 @@ export function KeypadKey({ digit, height, onPress, onLongPress }: KeypadKeyProp
   const { colors } = useTheme();
   const haptics = useHaptics();
 
+  function handlePress(): void {
+    haptics.playEffect('light');
+    onPress(digit);
+  }
+
   function handleLongPress(): void {
     haptics.playEffect('medium');
     onLongPress?.(digit);
   }
+
+  const pressProps = useImmediatePress(handlePress, onLongPress && handleLongPress);
+  // Created outside the render function below, so that a press does not render it again.
+  const label = (
+    <>
+      <AppText
+        variant="key"
+        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+        style={digit === '*' && styles.star}
+      >
+        {digit}
+      </AppText>
+      <KeyCaption digit={digit} hasLongPress={!!onLongPress} />
+    </>
+  );
 
   return (
     <PressableBase
@@ -66,10 +88,8 @@ export function KeypadKey({ digit, height, onPress, onLongPress }: KeypadKeyProp
       // The key tone replaces the system's click.
       android_disableSound
       feedback="none"
-      haptic="light"
       hasInsetFocusRing
-      onPress={() => onPress(digit)}
-      onLongPress={onLongPress && handleLongPress}
+      {...pressProps}
       targetStyle={styles.target}
       style={styles.shape}
     >
@@ -86,14 +106,7 @@ export function KeypadKey({ digit, height, onPress, onLongPress }: KeypadKeyProp
             },
           ]}
         >
-          <AppText
-            variant="key"
-            maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
-            style={digit === '*' && styles.star}
-          >
-            {digit}
-          </AppText>
-          <KeyCaption digit={digit} hasLongPress={!!onLongPress} />
+          {label}
         </Animated.View>
       )}
     </PressableBase>

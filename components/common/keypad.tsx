@@ -18,8 +18,9 @@ const KEY_ROWS: KeypadDigit[][] = [
 interface KeypadProps {
   /** `call` has taller keys. The colours come from the theme. */
   appearance?: 'standard' | 'call';
+  /** Called when the finger lands. */
   onKeyPress(digit: KeypadDigit): void;
-  /** Called instead of `onKeyPress`. Without it, the keys show no long-press symbols. */
+  /** Follows `onKeyPress` if the key is held. Without it, the keys show no long-press symbols. */
   onKeyLongPress?(digit: KeypadDigit): void;
 }
 

@@ -10,6 +10,7 @@ export function renderDialPad(options: NumberSources & TestAppOptions = {}): Pro
 
 export async function longPressControl(name: string): Promise<void> {
   const control = await screen.findByRole('button', { name });
+  await act(async () => fireEvent(control, 'pressIn'));
   await act(async () => fireEvent(control, 'longPress'));
 }
 

@@ -65,11 +65,7 @@ export function useHardwareKeys(): void {
 
   function handleLongPress(event: HardwareKeyEvent): void {
     if (event.type === 'backspace') keys.clearNumber();
-    if (event.type === 'digit') {
-      // The same key has already been reported, and typed, as a short press.
-      keys.pressBackspace();
-      keys.longPressKey(event.character);
-    }
+    if (event.type === 'digit') keys.longPressKey(event.character);
   }
 
   const handleKeyEvent = useEffectEvent((event: HardwareKeyEvent) => {

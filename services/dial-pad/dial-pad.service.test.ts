@@ -15,6 +15,11 @@ async function createDialPad(typedKeys, options) {
   };
 }
 
+function holdKey(dialPad, digit) {
+  dialPad.pressKey(digit);
+  return dialPad.longPressKey(digit);
+}
+
 test.each([
   ['', '0', '+'],
   ['5550142', '*', '5550142,'],
@@ -22,7 +27,7 @@ test.each([
 ])('after %j a long press on %s gives %s', async (typedKeys, digit, expectedField) => {
   const { dialPad, getField } = await createDialPad(typedKeys);
 
-  await dialPad.longPressKey(digit);
+  await holdKey(dialPad, digit);
 
   expect(getField()).toBe(expectedField);
 });
@@ -30,7 +35,7 @@ test.each([
 test('types a slowly pressed # at the end of a service code', async () => {
   const { dialPad, getField } = await createDialPad('*100');
 
-  await dialPad.longPressKey('#');
+  await holdKey(dialPad, '#');
 
   expect(getField()).toBe('*100#');
 });
@@ -39,7 +44,7 @@ test.each(['1', '2'])('types a slowly pressed %s inside a number', async (digit)
   const preferences = { speedDial: [{ digit: '2', dialString: '5550142' }] };
   const { dialPad, getField, getCalls } = await createDialPad('9', { preferences });
 
-  await dialPad.longPressKey(digit);
+  await holdKey(dialPad, digit);
 
   expect(getField()).toBe(`9${digit}`);
   expect(getCalls()).toEqual([]);
@@ -48,7 +53,7 @@ test.each(['1', '2'])('types a slowly pressed %s inside a number', async (digit)
 test('types a slowly pressed first digit before onboarding ends', async () => {
   const { dialPad, getField } = await createDialPad('', { isFreshInstall: true });
 
-  await dialPad.longPressKey('9');
+  await holdKey(dialPad, '9');
 
   expect(getField()).toBe('9');
 });

@@ -16,6 +16,7 @@ import { runDetached } from '@/utils/report-error';
 /** Enough for a calling card: an access number, a PIN and a foreign number, with pauses. */
 export const MAX_DIAL_STRING_LENGTH = 100;
 const MAX_PASTED_TEXT_LENGTH = 2000;
+const POST_DIAL_CHARACTERS = { pause: PAUSE_CHARACTER, wait: WAIT_CHARACTER };
 
 export interface DialPadState {
   dialString: string;
@@ -30,7 +31,10 @@ export type EntryResult = 'entered' | 'noNumber' | 'tooLong';
 export interface DialPadService {
   store: StoreApi<DialPadState>;
   pressKey(digit: KeypadDigit): void;
-  /** Types `digit` where its long-press action does not apply. Rejects if its call fails. */
+  /**
+   * Follows `pressKey` for a key that stays down, and replaces the typed `digit` with the key's
+   * long-press action where that applies. Rejects if its call fails.
+   */
   longPressKey(digit: KeypadDigit): Promise<void>;
   appendPostDial(action: 'pause' | 'wait'): void;
   /** Appends the first number in `text`, which is pasted text or a `tel:` URI. */
@@ -93,29 +97,30 @@ export function createDialPadService({
     runDetached('play key tone', telecom.playKeyTone(digit));
   }
 
-  function appendPostDial(action: 'pause' | 'wait'): void {
-    appendText(action === 'pause' ? PAUSE_CHARACTER : WAIT_CHARACTER);
-  }
-
   async function callSpeedDial(digit: KeypadDigit): Promise<void> {
-    const { speedDial, isOnboardingComplete } = preferences.store.getState();
-    const entry = speedDial.find((candidate) => candidate.digit === digit);
+    const entry = preferences.store.getState().speedDial.find((saved) => saved.digit === digit);
     if (entry) await dialer.placeCall(callRequests.createRequest(entry.dialString).dialString);
-    else if (isOnboardingComplete) store.setState({ unassignedDigit: digit });
-    else pressKey(digit);
+    else store.setState({ unassignedDigit: digit });
   }
 
   async function longPressKey(digit: KeypadDigit): Promise<void> {
-    const action = getLongPressAction(digit);
     const { dialString } = store.getState();
-    // In a service code, a slowly pressed * or # must stay itself.
-    const isAfterNumber = /^\+?\d/.test(dialString);
+    if (!dialString.endsWith(digit)) return;
+    const earlierKeys = dialString.slice(0, -1);
+    const action = getLongPressAction(digit);
 
-    if (action === 'plus') appendText('+');
-    else if (action === 'voicemail' && dialString === '') await dialer.callVoicemail();
-    else if (action === 'speedDial' && dialString === '') await callSpeedDial(digit);
-    else if ((action === 'pause' || action === 'wait') && isAfterNumber) appendPostDial(action);
-    else pressKey(digit);
+    if (action === 'plus') {
+      setDialString(`${earlierKeys}+`);
+    } else if (action === 'pause' || action === 'wait') {
+      // In a service code, a slowly pressed * or # must stay itself.
+      if (/^\+?\d/.test(earlierKeys)) setDialString(earlierKeys + POST_DIAL_CHARACTERS[action]);
+    } else if (earlierKeys === '' && action === 'voicemail') {
+      setDialString('');
+      await dialer.callVoicemail();
+    } else if (earlierKeys === '' && preferences.store.getState().isOnboardingComplete) {
+      setDialString('');
+      await callSpeedDial(digit);
+    }
   }
 
   async function recallLastNumber(): Promise<'recalled' | 'noLastNumber'> {
@@ -144,7 +149,7 @@ export function createDialPadService({
     store,
     pressKey,
     longPressKey,
-    appendPostDial,
+    appendPostDial: (action) => appendText(POST_DIAL_CHARACTERS[action]),
     enterNumber,
     replaceNumber(text) {
       setDialString('');
