@@ -1,8 +1,19 @@
-import { useTranslation } from 'react-i18next';
+import { useSyncExternalStore } from 'react';
 
+import { i18n } from '@/locales/i18n';
+import type { Unsubscribe } from '@/types/device.types';
 import type { Language } from '@/types/preferences.types';
 
-/** The interface language. Works in both React roots. */
+function subscribeToLanguage(onChange: () => void): Unsubscribe {
+  i18n.on('languageChanged', onChange);
+  return () => i18n.off('languageChanged', onChange);
+}
+
+function getLanguage(): Language {
+  return i18n.language === 'he' ? 'he' : 'en';
+}
+
+/** The interface language, in both React roots. Far cheaper in a row than `useTranslation`. */
 export function useLanguage(): Language {
-  return useTranslation().i18n.language === 'he' ? 'he' : 'en';
+  return useSyncExternalStore(subscribeToLanguage, getLanguage);
 }

@@ -45,6 +45,8 @@ async function expectTitles(expectedTitles) {
   await waitFor(() => expect(getTitles().sort()).toEqual([...expectedTitles].sort()));
 }
 
+afterEach(() => jest.restoreAllMocks());
+
 describe('filters', () => {
   test('acceptance 6: Outgoing lists only dialled calls', async () => {
     await openRecents();
@@ -239,6 +241,7 @@ describe('deleting without a swipe', () => {
   });
 
   test('says so if it fails', async () => {
+    jest.spyOn(console, 'warn').mockImplementation();
     const { phone } = await deleteFirstCall(({ telecom }) =>
       telecom.store.setState({ failingMethods: ['deleteCallLogEntries'] }),
     );
@@ -303,6 +306,7 @@ describe('without access to the call log', () => {
 });
 
 test('a failed read can be retried', async () => {
+  jest.spyOn(console, 'warn').mockImplementation();
   const { phone } = await openRecents([MIXED_CALLS[0]], ({ telecom }) =>
     telecom.store.setState({ failingMethods: ['queryCallLog'] }),
   );

@@ -1,5 +1,5 @@
-import { Children, type ReactNode } from 'react';
-import { Text, type TextProps, type TextStyle } from 'react-native';
+import { Children, memo, type ReactNode } from 'react';
+import { StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
 
 import {
   FONTS,
@@ -31,6 +31,20 @@ export function getFontFamily(content: ReactNode, weight: FontWeight): string {
   return FONTS[hasHebrew ? 'hebrew' : 'latin'][weight];
 }
 
+const textStyles = new Map<string, TextStyle>();
+
+/** Equal arguments give the same object, which the renderer then neither converts nor compares. */
+function getTextStyle(variant: TextVariant, fontFamily: string, color: string): TextStyle {
+  const key = `${variant} ${fontFamily} ${color}`;
+  let style = textStyles.get(key);
+  if (!style) {
+    const { fontSize, lineHeight } = TYPOGRAPHY[variant];
+    style = StyleSheet.create({ text: { fontSize, lineHeight, fontFamily, color } }).text;
+    textStyles.set(key, style);
+  }
+  return style;
+}
+
 function renderHighlights(text: string, ranges: readonly TextRange[], style: TextStyle): ReactNode {
   const parts = ranges.flatMap(({ start, end }, index) => [
     text.slice(ranges[index - 1]?.end ?? 0, start),
@@ -41,7 +55,7 @@ function renderHighlights(text: string, ranges: readonly TextRange[], style: Tex
   return [...parts, text.slice(ranges.at(-1)?.end)];
 }
 
-export function AppText({
+export const AppText = memo(function AppText({
   variant = 'body',
   color = 'text',
   weight = TYPOGRAPHY[variant].weight,
@@ -52,13 +66,12 @@ export function AppText({
   ...props
 }: AppTextProps): ReactNode {
   const { colors } = useTheme();
-  const { fontSize, lineHeight } = TYPOGRAPHY[variant];
 
   return (
     <Text
       {...props}
       style={[
-        { fontSize, lineHeight, fontFamily: getFontFamily(children, weight), color: colors[color] },
+        getTextStyle(variant, getFontFamily(children, weight), colors[color]),
         isCentered && { textAlign: 'center' },
         style,
       ]}
@@ -73,4 +86,4 @@ export function AppText({
         : children}
     </Text>
   );
-}
+});

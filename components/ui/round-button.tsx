@@ -23,10 +23,25 @@ const METRICS: Record<
   RoundButtonSize,
   { iconSize: number; gap: number; textVariant: TextVariant; textColor: ColorName }
 > = {
-  header: { iconSize: 18, gap: SPACING.xs, textVariant: 'micro', textColor: 'primary' },
-  regular: { iconSize: 20, gap: SPACING.xs, textVariant: 'micro', textColor: 'primary' },
-  action: { iconSize: 22, gap: SPACING.xs, textVariant: 'caption', textColor: 'text' },
-  callControl: { iconSize: 28, gap: SPACING.sm, textVariant: 'label', textColor: 'text' },
+  header: {
+    iconSize: SIZES.icon.header,
+    gap: SPACING.xs,
+    textVariant: 'micro',
+    textColor: 'primary',
+  },
+  regular: {
+    iconSize: SIZES.icon.regular,
+    gap: SPACING.xs,
+    textVariant: 'micro',
+    textColor: 'primary',
+  },
+  action: { iconSize: SIZES.icon.tab, gap: SPACING.xs, textVariant: 'caption', textColor: 'text' },
+  callControl: {
+    iconSize: SIZES.icon.callControl,
+    gap: SPACING.sm,
+    textVariant: 'label',
+    textColor: 'text',
+  },
 };
 
 export interface RoundButtonProps extends Omit<PressableBaseProps, 'children' | 'targetStyle'> {

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewProps, type ViewStyle } from 'react-native';
 import { Divider } from 'react-native-paper';
 
@@ -34,6 +34,10 @@ export interface RowProps extends Omit<PressableBaseProps, 'children' | 'targetS
   children?: ReactNode;
 }
 
+const RowDivider = memo(function RowDivider(): ReactNode {
+  return <Divider style={styles.divider} />;
+});
+
 /** A screen reader reads the content as one item, which also makes it a stop for the D-pad. */
 function PassiveContent({ style, onFocus, onBlur, ...props }: ViewProps): ReactNode {
   const focusRing = useFocusRing({ isInset: true, onFocus, onBlur });
@@ -60,7 +64,7 @@ export function Row({
   const marginHorizontal = useOwnGutter() - OVERHANG;
   const minHeight = isCompact ? Math.min(SIZES.row[size], SIZES.row.compact) : SIZES.row[size];
   const contentStyle = [styles.content, { minHeight, paddingEnd: action ? 0 : OVERHANG }];
-  const divider = hasDivider && <Divider style={styles.divider} />;
+  const divider = hasDivider && <RowDivider />;
 
   const content = (
     <>

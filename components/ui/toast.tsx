@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import Animated, { useReducedMotion, type CSSAnimationProperties } from 'react-native-reanimated';
+import Animated, { type CSSAnimationProperties } from 'react-native-reanimated';
 
 import { DURATIONS_MS, RADII, SIZES, SPACING, TOAST_SHADOW } from '@/config/theme';
 import { useTheme } from '@/hooks/use-theme';
@@ -9,22 +9,19 @@ import type { ToastOptions } from '@/types/ui.types';
 import { AppText } from './app-text';
 import { Icon } from './icon';
 import { PressableBase } from './pressable-base';
+import { useEntryAnimation } from './use-entry-animation';
 
 const TONE_ICONS = { success: 'checkmark-circle', error: 'alert-circle' } as const;
 
-const RISE: CSSAnimationProperties = {
+const RISE_ANIMATION: CSSAnimationProperties = {
   animationName: { from: { opacity: 0, transform: [{ translateY: SPACING.lg }] } },
   animationDuration: DURATIONS_MS.toastEnter,
-};
-const FADE: CSSAnimationProperties = {
-  animationName: { from: { opacity: 0 } },
-  animationDuration: DURATIONS_MS.reducedMotion,
 };
 
 /** Draws one toast. Screens show theirs with `useToast`. */
 export function Toast({ message, tone, action }: ToastOptions): ReactNode {
   const { colors } = useTheme();
-  const animation = useReducedMotion() ? FADE : RISE;
+  const animation = useEntryAnimation(RISE_ANIMATION);
 
   return (
     <Animated.View style={[styles.toast, { backgroundColor: colors.toast }, animation]}>

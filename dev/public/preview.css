@@ -33,7 +33,7 @@ body :focus {
 body :focus:not(:focus-visible) > * {
   outline: none !important;
 }
-[dir='auto'][style*='font-family'] {
+body div[dir='auto'] {
   text-align: -webkit-match-parent;
 }
 body button {

@@ -6,7 +6,7 @@ import {
 
 import { getRegionCallingCode } from './calling-codes';
 import { splitPostDial, toDialString } from './dial-string';
-import { toE164 } from './match-number';
+import { parseNumber } from './match-number';
 import { isShortCode } from './service-code';
 
 const PLAIN_NUMBER = /^\+?\d+$/;
@@ -19,8 +19,9 @@ const MAX_UNFORMATTED_LENGTH = 4;
 export function formatNumber(input: string, regions: readonly string[]): string {
   const { number, postDial } = splitPostDial(toDialString(input) ?? '');
   if (!PLAIN_NUMBER.test(number)) return input;
-  const e164 = number.startsWith('+') ? number : toE164(number, regions);
-  const phoneNumber = e164 && parsePhoneNumberFromString(e164);
+  const phoneNumber = number.startsWith('+')
+    ? parsePhoneNumberFromString(number)
+    : parseNumber(number, regions);
   if (!phoneNumber) return input;
   const isDomestic = phoneNumber.countryCallingCode === getRegionCallingCode(regions[0] ?? null);
   return (isDomestic ? phoneNumber.formatNational() : phoneNumber.formatInternational()) + postDial;

@@ -1,4 +1,8 @@
-import { isSupportedCountry, parsePhoneNumberFromString } from 'libphonenumber-js/max';
+import {
+  isSupportedCountry,
+  parsePhoneNumberFromString,
+  type PhoneNumber,
+} from 'libphonenumber-js/max';
 
 import type { ParsingRegions } from '@/types/phone.types';
 
@@ -21,31 +25,36 @@ export function toPartyNumber(input: string, region: string | null = null): stri
   return isShortCode(partyNumber) || /^\+?\d+$/.test(partyNumber) ? partyNumber : null;
 }
 
-function parsePossibleNumber(partyNumber: string, region: string | null): string | null {
+function parsePossibleNumber(partyNumber: string, region: string | null): PhoneNumber | null {
   const country = region && isSupportedCountry(region) ? region : undefined;
   const phoneNumber = parsePhoneNumberFromString(partyNumber, country);
-  return phoneNumber?.isPossible() ? phoneNumber.number : null;
+  return phoneNumber?.isPossible() ? phoneNumber : null;
 }
 
-function parseValidNumber(partyNumber: string, region: string): string | null {
+function parseValidNumber(partyNumber: string, region: string): PhoneNumber | null {
   if (!isSupportedCountry(region)) return null;
   const phoneNumber = parsePhoneNumberFromString(repairNumber(partyNumber, region), region);
-  return phoneNumber?.isValid() ? phoneNumber.number : null;
+  return phoneNumber?.isValid() ? phoneNumber : null;
 }
 
 /**
  * A `+` number need only be possible; a national one takes the first of `regions` in which it is
  * valid. Returns null otherwise, and for short codes, service codes and withheld numbers.
  */
-export function toE164(input: string, regions: readonly string[]): string | null {
+export function parseNumber(input: string, regions: readonly string[]): PhoneNumber | null {
   const partyNumber = toPartyNumber(input);
   if (!partyNumber || isShortCode(partyNumber)) return null;
   if (partyNumber.startsWith('+')) return parsePossibleNumber(partyNumber, null);
   for (const region of regions) {
-    const e164 = parseValidNumber(partyNumber, region);
-    if (e164) return e164;
+    const phoneNumber = parseValidNumber(partyNumber, region);
+    if (phoneNumber) return phoneNumber;
   }
   return null;
+}
+
+/** The E.164 form of the result of `parseNumber`. */
+export function toE164(input: string, regions: readonly string[]): string | null {
+  return parseNumber(input, regions)?.number ?? null;
 }
 
 /** Removes the Argentine and legacy Mexican mobile markers, which networks send inconsistently. */
@@ -63,11 +72,11 @@ function getE164Forms(partyNumber: string, regions: ParsingRegions): string[] {
   if (e164) return [e164];
   const installedForms = [...regions.installedCountries]
     .sort()
-    .flatMap((country) => parseValidNumber(partyNumber, country) ?? []);
+    .flatMap((country) => parseValidNumber(partyNumber, country)?.number ?? []);
   if (installedForms.length > 0) return installedForms;
   // A range can be newer than libphonenumber's metadata.
-  const possibleForm = parsePossibleNumber(partyNumber, regions.deviceRegions[0] ?? null);
-  return possibleForm ? [possibleForm] : [];
+  const possibleNumber = parsePossibleNumber(partyNumber, regions.deviceRegions[0] ?? null);
+  return possibleNumber ? [possibleNumber.number] : [];
 }
 
 /**

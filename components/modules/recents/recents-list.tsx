@@ -15,6 +15,9 @@ import { RecentsRow } from './recents-row';
 
 /** In screen heights, so that a fast scroll never reaches the end of the loaded pages. */
 const PRELOAD_DISTANCE = 3;
+/** A screen of rows in the first layout pass, instead of two rows in each of five passes. */
+const OVERRIDE_PROPS = { initialDrawBatchSize: 10 };
+
 interface RecentsListProps {
   items: RecentsItem[];
   /** A new filter reuses the mounted rows, and scrolls to the top. */
@@ -72,6 +75,7 @@ export function RecentsList({ items, filter, onEndReached }: RecentsListProps): 
         renderItem={renderItem}
         keyExtractor={(item) => item.key}
         getItemType={(item) => item.type}
+        overrideProps={OVERRIDE_PROPS}
         onEndReached={onEndReached}
         onEndReachedThreshold={PRELOAD_DISTANCE}
         onScrollBeginDrag={() => setRevealedKey(null)}

@@ -38,6 +38,18 @@ function DeleteAction({ onPress }: { onPress(): void }): ReactNode {
   );
 }
 
+function CancelOverlay({ onPress }: { onPress(): void }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Pressable
+      role="button"
+      aria-label={t('common.cancel')}
+      onPress={onPress}
+      style={StyleSheet.absoluteFill}
+    />
+  );
+}
+
 interface SwipeToDeleteProps {
   /** Changes when the list recycles this row for another item. */
   itemKey: string;
@@ -54,7 +66,6 @@ export function SwipeToDelete({
   onDelete,
   children,
 }: SwipeToDeleteProps): ReactNode {
-  const { t } = useTranslation();
   const { colors } = useTheme();
   const startSign = useDirection() === 'rtl' ? 1 : -1;
   const distance = useSharedValue(0);
@@ -76,14 +87,7 @@ export function SwipeToDelete({
           style={[translation, isRevealed && [styles.lifted, { backgroundColor: colors.surface }]]}
         >
           {children}
-          {isRevealed && (
-            <Pressable
-              role="button"
-              aria-label={t('common.cancel')}
-              onPress={() => onRevealChange(false)}
-              style={StyleSheet.absoluteFill}
-            />
-          )}
+          {isRevealed && <CancelOverlay onPress={() => onRevealChange(false)} />}
         </Animated.View>
       </GestureDetector>
     </View>
