@@ -1,4 +1,5 @@
 import type { ResolvedCaller } from './caller-id.types';
+import type { DialPadListingMatch } from './directory.types';
 
 export interface DialPadMatch {
   /** Unique in a result. */
@@ -14,8 +15,10 @@ export interface DialPadMatch {
 }
 
 export interface DialPadResult {
-  /** The digits that were looked for, which the rows highlight. */
-  digits: string;
+  searchNumber: string;
   matches: DialPadMatch[];
+  /** What the directory found, before duplicates and the limit removed any from `matches`. */
+  listingMatches: DialPadListingMatch[];
+  /** While it is `pending`, the directory may hold further matches. */
   directoryStatus: 'searched' | 'pending' | 'failed';
 }

@@ -1,40 +1,48 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 
+import { useDeviceRegions } from '@/hooks/use-device-regions';
 import { useServices } from '@/hooks/use-services';
 import type { DialPadResult } from '@/types/dial-pad.types';
+import { getSearchNumber } from '@/utils/phone/search-number';
 
-/** How long the previous rows may stay while the directory is being searched. */
-const DIRECTORY_TIMEOUT_MS = 150;
+import { useDialPadState } from './use-dial-pad-state';
+
+const EMPTY_RESULT: DialPadResult = {
+  searchNumber: '',
+  matches: [],
+  listingMatches: [],
+  directoryStatus: 'pending',
+};
 
 /**
- * Returns null until the first search ends. The response to an earlier `searchNumber` is
- * discarded, and a slow directory does not hold back the contacts and the call history.
+ * The matches of the typed number. Until the directory answers, they are those that are known
+ * without it, so that the rows change in the same frame as the number.
  */
-export function useDialPadResult(
-  searchNumber: string,
-  communityIds: readonly string[] | undefined,
-): DialPadResult | null {
+export function useDialPadResult(communityIds: readonly string[] | undefined): DialPadResult {
   const { callerId, callLog, dialPadSearch } = useServices();
+  const [homeRegion = null] = useDeviceRegions();
+  const searchNumber = getSearchNumber(useDialPadState('dialString'), homeRegion) ?? '';
   const nameRevision = useStore(callerId.store, (state) => state.revision);
   const callLogState = useStore(callLog.store);
-  const [result, setResult] = useState<DialPadResult | null>(null);
+  const [lastResult, setLastResult] = useState<DialPadResult | null>(null);
+  // No search runs for an empty field, so a result that was kept would become outdated.
+  if (searchNumber === '' && lastResult) setLastResult(null);
 
   useEffect(() => {
+    if (searchNumber === '') return;
     let isCurrent = true;
-    const timer = setTimeout(
-      () => setResult(dialPadSearch.findDeviceMatches(searchNumber)),
-      DIRECTORY_TIMEOUT_MS,
-    );
-    void dialPadSearch.findMatches(searchNumber, communityIds).then((newResult) => {
-      clearTimeout(timer);
-      if (isCurrent) setResult(newResult);
+    void dialPadSearch.findMatches(searchNumber, communityIds).then((result) => {
+      if (isCurrent) setLastResult(result);
     });
     return () => {
       isCurrent = false;
-      clearTimeout(timer);
     };
   }, [callLogState, communityIds, dialPadSearch, nameRevision, searchNumber]);
 
-  return result;
+  return useMemo(() => {
+    if (searchNumber === '') return EMPTY_RESULT;
+    if (searchNumber === lastResult?.searchNumber) return lastResult;
+    return dialPadSearch.findKnownMatches(searchNumber, lastResult);
+  }, [dialPadSearch, lastResult, searchNumber]);
 }

@@ -16,7 +16,7 @@ import { isSameNumber } from '@/utils/calls/same-number';
 import { runDetached } from '@/utils/report-error';
 import { createSerialQueue } from '@/utils/serial-queue';
 
-import { loadNumberHistories, type NumberHistory } from './number-history';
+import { indexByDigits, loadNumberHistories, type NumberHistory } from './number-history';
 import { scheduleDeletion, type PendingDeletion } from './pending-deletion';
 
 const CHANGE_DEBOUNCE_MS = 100;
@@ -51,7 +51,7 @@ interface CallLogServiceOptions {
   telecom: TelecomModule;
   lifecycle: AppLifecycle;
   permissions: Pick<PermissionsService, 'store'>;
-  regions: Pick<RegionsService, 'store'>;
+  regions: Pick<RegionsService, 'store' | 'getHomeRegion'>;
 }
 
 export function createCallLogService({
@@ -67,6 +67,7 @@ export function createCallLogService({
     deletedEntryIds: new Set(),
   }));
   const enqueueReload = createSerialQueue();
+  let historiesByDigits = indexByDigits([]);
 
   const canRead = (): boolean => canReadCallLog(permissions.store.getState());
   const isVisible = ({ id }: CallLogEntry): boolean => !store.getState().deletedEntryIds.has(id);
@@ -78,19 +79,15 @@ export function createCallLogService({
       types: getFilterTypes(filter),
       before: before && { startedAtMs: before.startedAtMs, id: before.id },
     });
-    const defaultRegion = regions.store.getState().deviceRegions[0] ?? null;
-    const entries = rows.map((row) => toCallLogEntry(row, defaultRegion));
+    const entries = rows.map((row) => toCallLogEntry(row, regions.getHomeRegion()));
     return { entries, hasMore: rows.length === limit };
   }
 
   function findRecentNumbers(digits: string, limit: number): RecentNumber[] {
-    const matches: RecentNumber[] = [];
-    for (const { number, region, digitForms, entries } of store.getState().recentNumbers) {
-      if (matches.length >= limit) break;
-      const entry = digitForms.some((form) => form.includes(digits)) && entries.find(isVisible);
-      if (entry) matches.push({ number, region, startedAtMs: entry.startedAtMs });
-    }
-    return matches;
+    return historiesByDigits.findItems(digits, limit).flatMap(({ number, region, entries }) => {
+      const entry = entries.find(isVisible);
+      return entry ? { number, region, startedAtMs: entry.startedAtMs } : [];
+    });
   }
 
   function findCallsWithNumbers(numbers: readonly string[], limit: number): CallLogEntry[] {
@@ -111,9 +108,7 @@ export function createCallLogService({
   async function getLastDialedNumber(): Promise<string | null> {
     const { entries } = await getPage({ filter: 'outgoing', limit: LAST_DIALED_QUERY_LIMIT });
     const entry = entries.find((candidate) => candidate.number && isVisible(candidate));
-    return entry
-      ? getCallbackNumber(entry, regions.store.getState().deviceRegions[0] ?? null)
-      : null;
+    return entry ? getCallbackNumber(entry, regions.getHomeRegion()) : null;
   }
 
   function markEntriesDeleted(entryIds: string[], isDeleted: boolean): void {
@@ -137,7 +132,9 @@ export function createCallLogService({
 
   async function reloadSummary(): Promise<void> {
     store.setState({ newMissedCount: canRead() ? await telecom.getNewMissedCallCount() : 0 });
-    store.setState({ recentNumbers: await loadNumberHistories(getPage) });
+    const recentNumbers = await loadNumberHistories(getPage);
+    historiesByDigits = indexByDigits(recentNumbers);
+    store.setState({ recentNumbers });
   }
 
   function handleChange(): void {

@@ -1,4 +1,5 @@
 import type { CallLogEntry, CallLogPage, CallLogPageRequest } from '@/types/call-log.types';
+import { createSubstringIndex, type SubstringIndex } from '@/utils/dial-pad/substring-index';
 import { getDigitForms } from '@/utils/phone/digit-forms';
 import { toPartyNumber } from '@/utils/phone/match-number';
 
@@ -40,4 +41,10 @@ export async function loadNumberHistories(
     before = entries.at(-1);
   }
   return [...histories.values()];
+}
+
+export function indexByDigits(histories: readonly NumberHistory[]): SubstringIndex<NumberHistory> {
+  const index = createSubstringIndex<NumberHistory>();
+  for (const history of histories) index.addItem(history, history.digitForms.join(' '));
+  return index;
 }

@@ -1,19 +1,13 @@
 import type { Contact, ContactMatch } from '@/types/contact.types';
+import { createSubstringIndex } from '@/utils/dial-pad/substring-index';
 import { getDigitForms } from '@/utils/phone/digit-forms';
 import { getSubscriberSuffix, toPartyNumber } from '@/utils/phone/match-number';
-import { matchesKeypadDigits, toKeypadDigits } from '@/utils/text/keypad';
+import { toKeypadDigits } from '@/utils/text/keypad';
 import { matchesSearchQuery, parseSearchQuery, type SearchTarget } from '@/utils/text/search-query';
 import { getSearchableWords } from '@/utils/text/words';
 
-interface IndexedPhone {
-  match: ContactMatch;
-  /** The number's digit forms, separated by spaces, so that one search covers them all. */
-  digitText: string;
-}
-
 interface IndexedContact extends SearchTarget {
   contact: Contact;
-  keypadWords: string[];
 }
 
 /** Results are in the order in which the contacts were added. */
@@ -30,22 +24,11 @@ export interface ContactIndex {
   findByKeypadName(digits: string, limit: number): ContactMatch[];
 }
 
-function filterUpTo<Item>(
-  items: readonly Item[],
-  limit: number,
-  predicate: (item: Item) => boolean,
-): Item[] {
-  const results: Item[] = [];
-  for (const item of items) {
-    if (results.length >= limit) break;
-    if (predicate(item)) results.push(item);
-  }
-  return results;
-}
-
 export function createContactIndex(): ContactIndex {
   const contacts: IndexedContact[] = [];
-  const phones: IndexedPhone[] = [];
+  const phonesByDigits = createSubstringIndex<ContactMatch>();
+  // Each word follows a space, so that a search can require the start of a word.
+  const phonesByKeypadWords = createSubstringIndex<ContactMatch>();
   const contactsById = new Map<string, Contact>();
   const matchesBySuffix = new Map<string, ContactMatch[]>();
 
@@ -55,7 +38,7 @@ export function createContactIndex(): ContactIndex {
     if (!partyNumber) return [];
     const digitForms = getDigitForms(partyNumber, region);
     const suffix = getSubscriberSuffix(partyNumber);
-    phones.push({ match, digitText: digitForms.join(' ') });
+    phonesByDigits.addItem(match, digitForms.join(' '));
     matchesBySuffix.set(suffix, [...(matchesBySuffix.get(suffix) ?? []), match]);
     return digitForms;
   }
@@ -70,28 +53,23 @@ export function createContactIndex(): ContactIndex {
         getSearchableWords(`${street} ${city} ${postal}`),
       );
       contactsById.set(contact.id, contact);
-      contacts.push({
-        contact,
-        words: [...words, ...addressWords],
-        phoneDigits,
-        keypadWords: words.map(toKeypadDigits),
-      });
+      contacts.push({ contact, words: [...words, ...addressWords], phoneDigits });
+      const keypadWords = ` ${words.map(toKeypadDigits).join(' ')}`;
+      for (const phone of contact.phones)
+        phonesByKeypadWords.addItem({ contact, phone }, keypadWords);
     },
     getContact: (contactId) => contactsById.get(contactId) ?? null,
     findCandidates: (matchNumber) => matchesBySuffix.get(getSubscriberSuffix(matchNumber)) ?? [],
     findByText(text, limit) {
       const query = parseSearchQuery(text);
-      return filterUpTo(contacts, limit, (entry) => matchesSearchQuery(query, entry)).map(
-        ({ contact }) => contact,
-      );
+      const matches: Contact[] = [];
+      for (const entry of contacts) {
+        if (matches.length >= limit) break;
+        if (matchesSearchQuery(query, entry)) matches.push(entry.contact);
+      }
+      return matches;
     },
-    findByDigits: (digits, limit) =>
-      filterUpTo(phones, limit, ({ digitText }) => digitText.includes(digits)).map(
-        ({ match }) => match,
-      ),
-    findByKeypadName: (digits, limit) =>
-      filterUpTo(contacts, limit, ({ keypadWords }) => matchesKeypadDigits(keypadWords, digits))
-        .flatMap(({ contact }) => contact.phones.map((phone) => ({ contact, phone })))
-        .slice(0, limit),
+    findByDigits: phonesByDigits.findItems,
+    findByKeypadName: (digits, limit) => phonesByKeypadWords.findItems(` ${digits}`, limit),
   };
 }

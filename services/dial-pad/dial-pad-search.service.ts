@@ -7,8 +7,10 @@ import type { PreferencesService } from '@/services/preferences.service';
 import type { RegionsService } from '@/services/regions.service';
 import type { RecentNumber } from '@/types/call-log.types';
 import type { DialPadMatch, DialPadResult } from '@/types/dial-pad.types';
+import type { DialPadListingMatch } from '@/types/directory.types';
 import { getCallbackNumber } from '@/utils/calls/call-log-entry';
 import { toCallerMatch } from '@/utils/dial-pad/caller-match';
+import { filterListingMatches } from '@/utils/dial-pad/listing-match';
 import { concatWithinLimit, removeDuplicateNumbers } from '@/utils/dial-pad/merge-matches';
 import { extractDigits } from '@/utils/phone/dial-string';
 import { reportError } from '@/utils/report-error';
@@ -22,8 +24,8 @@ const SOURCE_ORDER = ['contact', 'listing', 'recent'] as const;
 export interface DialPadSearchService {
   /** Never rejects: if the directory cannot be read, the result says so and has the rest. */
   findMatches(searchNumber: string, communityIds?: readonly string[]): Promise<DialPadResult>;
-  /** Without listings, for use while the directory is slow to answer. */
-  findDeviceMatches(searchNumber: string): DialPadResult;
+  /** Does no I/O: its listings are those of `previousResult` that still match. */
+  findKnownMatches(searchNumber: string, previousResult: DialPadResult | null): DialPadResult;
 }
 
 interface DialPadSearchServiceOptions {
@@ -33,6 +35,22 @@ interface DialPadSearchServiceOptions {
   listings: Pick<ListingsService, 'findDialPadMatches'>;
   preferences: Pick<PreferencesService, 'store'>;
   regions: RegionsService;
+}
+
+/** A longer number matches a subset, so a result that its limit did not cut has all its listings. */
+function hasEveryListing(result: DialPadResult | null, searchNumber: string): boolean {
+  return (
+    result?.directoryStatus === 'searched' &&
+    result.listingMatches.length < MAX_DIAL_PAD_MATCHES &&
+    searchNumber.startsWith(result.searchNumber)
+  );
+}
+
+function copyCallers(matches: DialPadMatch[], previousMatches: DialPadMatch[]): DialPadMatch[] {
+  const callersByKey = new Map(previousMatches.map(({ key, caller }) => [key, caller]));
+  return matches.map((match) =>
+    match.caller ? match : { ...match, caller: callersByKey.get(match.key) ?? null },
+  );
 }
 
 export function createDialPadSearchService({
@@ -64,8 +82,14 @@ export function createDialPadSearchService({
     };
   }
 
-  function mergeMatches(searchNumber: string, listingMatches: DialPadMatch[]): DialPadMatch[] {
+  function mergeMatches(
+    searchNumber: string,
+    foundListings: DialPadListingMatch[],
+  ): DialPadMatch[] {
     const contactMatches = findContactMatches(searchNumber);
+    const listingMatches = foundListings.map(({ listing, phone, matchedBy }) =>
+      toCallerMatch({ source: 'listing', listing, phone }, matchedBy),
+    );
     const recentMatches = callLog
       .findRecentNumbers(extractDigits(searchNumber), MAX_DIAL_PAD_MATCHES)
       .map(toRecentMatch);
@@ -98,9 +122,21 @@ export function createDialPadSearchService({
     );
   }
 
-  function findDeviceMatches(searchNumber: string): DialPadResult {
-    const matches = mergeMatches(searchNumber, []);
-    return { digits: extractDigits(searchNumber), matches, directoryStatus: 'pending' };
+  function findKnownMatches(
+    searchNumber: string,
+    previousResult: DialPadResult | null,
+  ): DialPadResult {
+    const listingMatches = filterListingMatches(previousResult?.listingMatches ?? [], searchNumber);
+    const matches = mergeMatches(searchNumber, listingMatches);
+    const unsearchedStatus = previousResult?.directoryStatus === 'failed' ? 'failed' : 'pending';
+    return {
+      searchNumber,
+      matches: copyCallers(matches, previousResult?.matches ?? []),
+      listingMatches,
+      directoryStatus: hasEveryListing(previousResult, searchNumber)
+        ? 'searched'
+        : unsearchedStatus,
+    };
   }
 
   async function findMatches(
@@ -108,17 +144,17 @@ export function createDialPadSearchService({
     communityIds?: readonly string[],
   ): Promise<DialPadResult> {
     try {
-      const rows = await listings.findDialPadMatches({ digits: searchNumber, communityIds });
-      const listingMatches = rows.map(({ listing, phone, matchedBy }) =>
-        toCallerMatch({ source: 'listing', listing, phone }, matchedBy),
-      );
+      const listingMatches = await listings.findDialPadMatches({
+        digits: searchNumber,
+        communityIds,
+      });
       const matches = await addRecentCallers(mergeMatches(searchNumber, listingMatches));
-      return { digits: extractDigits(searchNumber), matches, directoryStatus: 'searched' };
+      return { searchNumber, matches, listingMatches, directoryStatus: 'searched' };
     } catch (error) {
       reportError('find dial pad matches', error);
-      return { ...findDeviceMatches(searchNumber), directoryStatus: 'failed' };
+      return { ...findKnownMatches(searchNumber, null), directoryStatus: 'failed' };
     }
   }
 
-  return { findMatches, findDeviceMatches };
+  return { findMatches, findKnownMatches };
 }

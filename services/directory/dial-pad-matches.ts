@@ -4,13 +4,11 @@ import { selectListingsByRowIds } from '@/database/directory/listing.queries';
 import { selectMatchingRowIds } from '@/database/directory/search.queries';
 import type { DialPadListingMatch, Listing } from '@/types/directory.types';
 import type { SqliteConnection } from '@/types/sqlite.types';
+import { findPhoneWithDigits } from '@/utils/dial-pad/listing-match';
 import { extractDigits } from '@/utils/phone/dial-string';
-import { getListingDigitForms } from '@/utils/phone/listing-phone';
 
 function describeMatch(listing: Listing, digits: string): DialPadListingMatch[] {
-  const matchedPhone = listing.phones.find((phone) =>
-    getListingDigitForms(phone).some((form) => form.includes(digits)),
-  );
+  const matchedPhone = findPhoneWithDigits(listing, digits);
   const phone = matchedPhone ?? listing.phones[0];
   return phone ? [{ listing, phone, matchedBy: matchedPhone ? 'number' : 'name' }] : [];
 }

@@ -29,8 +29,3 @@ export function toKeypadDigits(normalizedWord: string): string {
 export function getKeypadWords(name: string): string[] {
   return getSearchableWords(name).map(toKeypadDigits);
 }
-
-/** The T9 rule: `digits` spell the start of a word, in Latin or Hebrew letters. */
-export function matchesKeypadDigits(keypadWords: readonly string[], digits: string): boolean {
-  return digits !== '' && keypadWords.some((word) => word.startsWith(digits));
-}

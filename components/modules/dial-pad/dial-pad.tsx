@@ -9,12 +9,15 @@ import { useTheme } from '@/hooks/use-theme';
 
 import { CompactControls } from './compact-controls';
 import { IdlePanel } from './idle-panel';
-import { NumberField } from './number-field';
+import { TypedNumberField } from './number-field';
 import { RegularControls } from './regular-controls';
 import { SpeedDialOffer } from './speed-dial-offer';
 import { TypingPanel } from './typing-panel';
 
-/** The area above the keys. It keeps the chosen communities from one number to the next. */
+/**
+ * The area above the keys. Both of its panels stay mounted, so that the first key has only rows to
+ * mount. It keeps the chosen communities from one number to the next.
+ */
 function Panel({ defaultScope }: { defaultScope: 'selected' | 'all' }): ReactNode {
   const { colors, isCompact } = useTheme();
   const hasNumber = useHasNumber();
@@ -25,8 +28,10 @@ function Panel({ defaultScope }: { defaultScope: 'selected' | 'all' }): ReactNod
       onLayout={(event) => setHeight(event.nativeEvent.layout.height)}
       style={[styles.panel, (hasNumber || isCompact) && { borderColor: colors.divider }]}
     >
-      <IdlePanel isHidden={hasNumber} />
-      {hasNumber && <TypingPanel filter={filter} height={height} />}
+      <View style={hasNumber ? styles.hidden : styles.fill}>
+        <IdlePanel />
+      </View>
+      <TypingPanel isHidden={!hasNumber} filter={filter} height={height} />
     </View>
   );
 }
@@ -43,7 +48,7 @@ export function DialPad({ renderHeader }: DialPadProps): ReactNode {
 
   return (
     <>
-      {renderHeader(isCompact ? <NumberField /> : null)}
+      {renderHeader(isCompact ? <TypedNumberField /> : null)}
       <Panel key={defaultScope} defaultScope={defaultScope} />
       {isCompact ? <CompactControls /> : <RegularControls />}
       <SpeedDialOffer />
@@ -52,6 +57,8 @@ export function DialPad({ renderHeader }: DialPadProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  hidden: { display: 'none' },
   panel: {
     flex: 1,
     overflow: 'hidden',

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
@@ -15,15 +15,6 @@ import { usePreference } from '@/hooks/use-preference';
 import { useTheme } from '@/hooks/use-theme';
 
 import { NumberField } from './number-field';
-
-// Constant elements, so that hiding the panel on the first key does not render them again.
-const BANNERS = (
-  <Gutter gap={SPACING.sm}>
-    <DialerStatusBanner />
-    <DownloadNeeded scope="selected" />
-  </Gutter>
-);
-const FAVOURITES = <FavouritesStrip />;
 
 function SearchByNameButton(): ReactNode {
   const { t } = useTranslation();
@@ -46,17 +37,22 @@ function SearchByNameButton(): ReactNode {
   );
 }
 
-/** Shown while the field is empty. It stays mounted, so the favourites return without a reload. */
-export function IdlePanel({ isHidden }: { isHidden: boolean }): ReactNode {
+/** Shown while the field is empty. */
+export const IdlePanel = memo(function IdlePanel(): ReactNode {
   const { t } = useTranslation();
   const { isCompact } = useTheme();
   const isOnboardingComplete = usePreference('isOnboardingComplete');
 
   return (
-    <ScrollView style={isHidden && styles.hidden} contentContainerStyle={styles.content}>
-      {isOnboardingComplete && BANNERS}
+    <ScrollView contentContainerStyle={styles.content}>
+      {isOnboardingComplete && (
+        <Gutter gap={SPACING.sm}>
+          <DialerStatusBanner />
+          <DownloadNeeded scope="selected" />
+        </Gutter>
+      )}
       <Gutter style={styles.prompt}>
-        {!isCompact && !isHidden && <NumberField />}
+        {!isCompact && <NumberField dialString="" />}
         {isOnboardingComplete ? (
           <SearchByNameButton />
         ) : (
@@ -65,13 +61,12 @@ export function IdlePanel({ isHidden }: { isHidden: boolean }): ReactNode {
           </AppText>
         )}
       </Gutter>
-      {isOnboardingComplete && FAVOURITES}
+      {isOnboardingComplete && <FavouritesStrip />}
     </ScrollView>
   );
-}
+});
 
 const styles = StyleSheet.create({
-  hidden: { display: 'none' },
   content: { flexGrow: 1 },
   prompt: { flexGrow: 1, justifyContent: 'center' },
   searchButton: { alignSelf: 'center' },

@@ -1,5 +1,5 @@
 import { memo, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { DownloadNeeded } from '@/components/modules/communities/download-needed';
 import { Gutter } from '@/components/ui/gutter';
@@ -7,7 +7,6 @@ import { SIZES, SPACING } from '@/config/theme';
 import { useDialPadResult } from '@/hooks/dial-pad/use-dial-pad-result';
 import type { CommunityFilterState } from '@/hooks/use-community-filter';
 import { useTheme } from '@/hooks/use-theme';
-import type { DialPadResult } from '@/types/dial-pad.types';
 
 import { DirectoryFailureBanner } from './directory-failure-banner';
 import { MatchRows } from './match-rows';
@@ -35,46 +34,39 @@ const DirectoryNote = memo(function DirectoryNote({
   );
 });
 
-interface ResultListProps {
-  result: DialPadResult;
+interface MatchListProps {
   filter: CommunityFilterState;
   height: number;
 }
 
-/** Memoized, so that a key press renders the rows once: when its result arrives. */
-const ResultList = memo(function ResultList({
-  result,
-  filter,
-  height,
-}: ResultListProps): ReactNode {
+/** The matches of the typed number. Hidden for a service code, which has none. */
+export function MatchList({ filter, height }: MatchListProps): ReactNode {
   const { isCompact } = useTheme();
+  const result = useDialPadResult(filter.communityIds);
+  const hasSearchNumber = result.searchNumber !== '';
   const summary = <MatchSummary result={result} filter={filter} />;
+  const footer = (
+    <>
+      {isCompact && summary}
+      {result.matches.length === 0 && result.directoryStatus !== 'pending' && <PartyOptions />}
+      <DirectoryNote filter={filter} hasFailed={result.directoryStatus === 'failed'} />
+    </>
+  );
 
   return (
-    <>
+    <View style={hasSearchNumber ? styles.list : styles.hidden}>
       {!isCompact && summary}
       <MatchRows
         result={result}
         height={isCompact ? height : height - SIZES.touchTarget}
-        footer={
-          <>
-            {isCompact && summary}
-            {result.matches.length === 0 && <PartyOptions />}
-            <DirectoryNote filter={filter} hasFailed={result.directoryStatus === 'failed'} />
-          </>
-        }
+        footer={hasSearchNumber && footer}
       />
-    </>
+    </View>
   );
+}
+
+const styles = StyleSheet.create({
+  list: { flex: 1 },
+  hidden: { display: 'none' },
+  note: { paddingVertical: SPACING.xs },
 });
-
-interface MatchListProps extends Omit<ResultListProps, 'result'> {
-  searchNumber: string;
-}
-
-export function MatchList({ searchNumber, ...props }: MatchListProps): ReactNode {
-  const result = useDialPadResult(searchNumber, props.filter.communityIds);
-  return result && <ResultList result={result} {...props} />;
-}
-
-const styles = StyleSheet.create({ note: { paddingVertical: SPACING.xs } });

@@ -9,6 +9,7 @@ import { useServices } from '@/hooks/use-services';
 import { useTheme } from '@/hooks/use-theme';
 import type { DialPadMatch, DialPadResult } from '@/types/dial-pad.types';
 import type { Listing } from '@/types/directory.types';
+import { extractDigits } from '@/utils/phone/dial-string';
 
 import { MatchRow } from './match-row';
 
@@ -30,7 +31,8 @@ interface MatchRowsProps {
  * With 50 rows at most, a recycling list costs more in measuring than it saves.
  */
 export function MatchRows({ result, height, footer }: MatchRowsProps): ReactNode {
-  const { digits, matches } = result;
+  const { matches } = result;
+  const digits = extractDigits(result.searchNumber);
   const { t } = useTranslation();
   const { dialPad } = useServices();
   const placeCall = usePlaceCall();

@@ -22,9 +22,9 @@ export function MatchSummary({ result, filter }: MatchSummaryProps): ReactNode {
   const isOnboardingComplete = usePreference('isOnboardingComplete');
 
   function describeCount(count: number): string {
+    if (count === MAX_DIAL_PAD_MATCHES) return t('dialPad.firstMatches', { limit: count });
     if (result.directoryStatus === 'pending') return t('dialPad.searching');
     if (count === 0) return t('dialPad.noMatches');
-    if (count === MAX_DIAL_PAD_MATCHES) return t('dialPad.firstMatches', { limit: count });
     return t('dialPad.matchCount', { count });
   }
 

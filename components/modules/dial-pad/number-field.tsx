@@ -1,11 +1,10 @@
-import { useState, type ReactNode } from 'react';
+import { useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { DirectionView } from '@/components/ui/direction-view';
 import { PressableBase } from '@/components/ui/pressable-base';
-import { Sheet } from '@/components/ui/sheet';
 import { MAX_CONTROL_FONT_SCALE, RADII, SPACING, TYPOGRAPHY } from '@/config/theme';
 import { useDialPadState } from '@/hooks/dial-pad/use-dial-pad-state';
 import { useDeviceRegions } from '@/hooks/use-device-regions';
@@ -13,16 +12,16 @@ import { useTheme } from '@/hooks/use-theme';
 import { fitNumber } from '@/utils/dial-pad/fit-number';
 import { formatAsYouType } from '@/utils/phone/format-number';
 
-import { AllNumberOptions } from './number-options';
+import { NumberOptionsSheet } from './number-options';
 
 const CARET_WIDTH = 2;
 
-interface TypedNumberProps {
+interface FittedNumberProps {
   formattedNumber: string;
   fieldWidth: number;
 }
 
-function TypedNumber({ formattedNumber, fieldWidth }: TypedNumberProps): ReactNode {
+function FittedNumber({ formattedNumber, fieldWidth }: FittedNumberProps): ReactNode {
   const { colors, isCompact } = useTheme();
   const { text, fontSize } = fitNumber(
     formattedNumber,
@@ -47,16 +46,16 @@ function TypedNumber({ formattedNumber, fieldWidth }: TypedNumberProps): ReactNo
   );
 }
 
-/** Shows the typed number. It is not a text input, so the soft keyboard never opens. */
-export function NumberField(): ReactNode {
+/** It is not a text input, so the soft keyboard never opens. */
+export function NumberField({ dialString }: { dialString: string }): ReactNode {
   const { t } = useTranslation();
   const { isCompact } = useTheme();
   const [homeRegion = null] = useDeviceRegions();
-  const formattedNumber = formatAsYouType(useDialPadState('dialString'), homeRegion);
+  const formattedNumber = formatAsYouType(dialString, homeRegion);
   const [fieldWidth, setFieldWidth] = useState(Infinity);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const openSheet = (): void => setIsSheetOpen(true);
-  const closeSheet = (): void => setIsSheetOpen(false);
+  const closeSheet = useCallback(() => setIsSheetOpen(false), []);
 
   return (
     <>
@@ -69,12 +68,13 @@ export function NumberField(): ReactNode {
         accessibilityHint={t('dialPad.fieldHint')}
         onPress={openSheet}
         onLongPress={openSheet}
-        onLayout={(event) => setFieldWidth(event.nativeEvent.layout.width)}
+        // A hidden field has a width of 0.
+        onLayout={(event) => setFieldWidth(event.nativeEvent.layout.width || fieldWidth)}
         hasInsetFocusRing={!isCompact}
         style={[styles.field, isCompact ? styles.compactField : styles.regularField]}
       >
         {formattedNumber ? (
-          <TypedNumber formattedNumber={formattedNumber} fieldWidth={fieldWidth} />
+          <FittedNumber formattedNumber={formattedNumber} fieldWidth={fieldWidth} />
         ) : (
           <AppText
             variant="heading"
@@ -87,11 +87,13 @@ export function NumberField(): ReactNode {
           </AppText>
         )}
       </PressableBase>
-      <Sheet isOpen={isSheetOpen} onClose={closeSheet} title={t('dialPad.options.title')}>
-        <AllNumberOptions onOptionPress={closeSheet} />
-      </Sheet>
+      <NumberOptionsSheet isOpen={isSheetOpen} onClose={closeSheet} />
     </>
   );
+}
+
+export function TypedNumberField(): ReactNode {
+  return <NumberField dialString={useDialPadState('dialString')} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,6 +1,8 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { Row } from '@/components/ui/row';
+import { Sheet, type SheetProps } from '@/components/ui/sheet';
 import { useDialPadState } from '@/hooks/dial-pad/use-dial-pad-state';
 import {
   useEditOptions,
@@ -40,8 +42,17 @@ export function PartyOptions(): ReactNode {
   return !isShortCode(dialString) && <OptionRows options={options} />;
 }
 
-export function AllNumberOptions({ onOptionPress }: { onOptionPress(): void }): ReactNode {
+function AllNumberOptions({ onOptionPress }: { onOptionPress(): void }): ReactNode {
   const dialString = useDialPadState('dialString');
   const options = [...useEditOptions(dialString), ...usePartyOptions(dialString)];
   return <OptionRows options={options} onOptionPress={onOptionPress} />;
 }
+
+export const NumberOptionsSheet = memo(function NumberOptionsSheet(props: SheetProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Sheet {...props} title={t('dialPad.options.title')}>
+      <AllNumberOptions onOptionPress={props.onClose} />
+    </Sheet>
+  );
+});

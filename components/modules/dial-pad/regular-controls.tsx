@@ -30,7 +30,11 @@ function AddToContactsKey(): ReactNode {
 
 /** Keeps its width while the field is empty, so that Call stays in the centre. */
 function NumberActionCell({ children }: { children: ReactNode }): ReactNode {
-  return <View style={styles.cell}>{useHasNumber() && children}</View>;
+  return (
+    <View style={styles.cell}>
+      <View style={useHasNumber() ? styles.cell : styles.hidden}>{children}</View>
+    </View>
+  );
 }
 
 /** The keypad above a row with Add to contacts, Call and backspace. */
@@ -56,4 +60,5 @@ const styles = StyleSheet.create({
   controls: { paddingVertical: SPACING.md },
   actions: { flexDirection: 'row', gap: SPACING.sm, height: SIZES.keypadCallButton },
   cell: { flex: 1 },
+  hidden: { display: 'none' },
 });
