@@ -22,14 +22,10 @@ test.each([
   [
     '2027-01-13T09:00',
     '2027-01-14T18:00',
-    ['From Wed 13 Jan · 5 Shevat · 9:00 AM', 'Until Thu 14 Jan · 6 Shevat · 6:00 PM'],
+    ['From Wed 13 Jan · 9:00 AM', 'Until Thu 14 Jan · 6:00 PM', '5–6 Shevat'],
   ],
-  [
-    '2027-01-13T00:00',
-    '2027-01-14T23:59',
-    ['From Wed 13 Jan · 5 Shevat', 'Until Thu 14 Jan · 6 Shevat'],
-  ],
-  [undefined, '2027-01-14T18:00', ['Until Thu 14 Jan · 6 Shevat · 6:00 PM']],
+  ['2027-01-13T00:00', '2027-01-14T23:59', ['From Wed 13 Jan', 'Until Thu 14 Jan', '5–6 Shevat']],
+  [undefined, '2027-01-14T18:00', ['Until Thu 14 Jan · 6:00 PM', '6 Shevat']],
 ])('the schedule of a notice from %s to %s is %j', (startsAt, endsAt, expectedLines) => {
   const notice = { startsAt, endsAt, publishedAt: '2027-01-10T08:00' };
 

@@ -53,12 +53,9 @@ function describeDates({ startsAt, endsAt, publishedAt }: Notice, language: Lang
   return [...describeDay(start, language), times];
 }
 
-function formatBoundary(boundary: 'from' | 'until', time: string, language: Language): string {
-  const date = new Date(time);
-  const dates = joinDetails(
-    ...describeDay(date, language),
-    hasTime(date) && formatTime(date, language),
-  );
+function formatBoundary(boundary: 'from' | 'until', date: Date, language: Language): string {
+  const day = formatDate(date, 'day', language);
+  const dates = joinDetails(day, hasTime(date) && formatTime(date, language));
   return i18n.t(`notices.${boundary}`, { dates, lng: language });
 }
 
@@ -72,10 +69,17 @@ export function formatNoticeDates(notice: Notice, language: Language): string {
 
 /** Every date and time of `notice`, on several lines. */
 export function formatNoticeSchedule(notice: Notice, language: Language): string {
-  const { startsAt, endsAt } = notice;
-  if (!endsAt || (startsAt && isSingleDay(new Date(startsAt), new Date(endsAt)))) {
-    return describeDates(notice, language).join('\n');
-  }
-  const endLine = formatBoundary('until', endsAt, language);
-  return startsAt ? `${formatBoundary('from', startsAt, language)}\n${endLine}` : endLine;
+  const start = notice.startsAt ? new Date(notice.startsAt) : null;
+  const end = notice.endsAt ? new Date(notice.endsAt) : null;
+  if (!end || (start && isSingleDay(start, end))) return describeDates(notice, language).join('\n');
+
+  const endLine = formatBoundary('until', end, language);
+  const lines = start
+    ? [
+        formatBoundary('from', start, language),
+        endLine,
+        formatHebrewDateRange(start, end, language),
+      ]
+    : [endLine, formatHebrewDate(end, language)];
+  return lines.join('\n');
 }
