@@ -17,6 +17,8 @@ async function openNoticesWithBloodDrive() {
   return app;
 }
 
+afterEach(() => jest.restoreAllMocks());
+
 test('says that there are no notices', async () => {
   await openNotices();
 
@@ -65,6 +67,7 @@ test('shows a notice that was published while the app was in the background', as
 });
 
 test('recovers from a failed first fetch with Retry', async () => {
+  jest.spyOn(console, 'warn').mockImplementation();
   const { backend } = await openNotices((app) => {
     app.backend.publishNotice(bloodDrive);
     app.backend.setFailureMode('serverError');
