@@ -56,6 +56,7 @@ export function createSearchService({ contacts, listings }: SearchServiceOptions
     );
     return {
       contacts: shownContacts,
+      hasMoreContacts: shownContacts.length < matchedContacts.length,
       listings: matchedListings.slice(0, MAX_SEARCH_RESULTS - shownContacts.length),
       isLimitReached:
         directoryResult?.isLimitReached ||

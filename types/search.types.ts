@@ -6,6 +6,8 @@ export type CommunityScope = 'selected' | 'all' | { communityId: string };
 
 export interface ExactMatches extends SearchResult {
   contacts: Contact[];
+  /** True if the result limit left out a matching contact. */
+  hasMoreContacts: boolean;
   /** The directory could not be read, so only contacts were searched. */
   hasDirectoryFailed: boolean;
 }

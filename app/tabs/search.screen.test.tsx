@@ -127,6 +127,17 @@ describe('results', () => {
     expect(await screen.findByText(/Showing the first 200 results/)).toBeOnTheScreen();
   });
 
+  test('say when only the first contacts are shown', async () => {
+    const contacts = Array.from({ length: 201 }, (_, index) =>
+      buildContact(`Zilber ${index}`, '845 555 0118'),
+    );
+    await renderApp({ prepare: ({ phone }) => phone.addressBook.store.setState({ contacts }) });
+
+    await searchFor('zilber');
+
+    expect(await screen.findByText('First 200')).toBeOnTheScreen();
+  });
+
   test('name the text that matched nothing', async () => {
     await renderApp();
 

@@ -27,7 +27,7 @@ export function toSearchListItems({ exact, similar }: SearchResults): SearchList
     isLast: index === exact.contacts.length - 1,
   }));
   return [
-    ...addHeader('contacts', contactItems),
+    ...addHeader('contacts', contactItems, exact.hasMoreContacts),
     ...addHeader('directory', toListingItems(exact.listings), exact.isLimitReached),
     ...addHeader('similar', similar ? toListingItems(similar.listings, similar.matchedWords) : []),
   ];
