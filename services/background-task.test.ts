@@ -74,3 +74,11 @@ test('downloads once when it overlaps an update in the foreground', async () => 
     backend.store.getState().requests.filter((path) => path.endsWith('/directory')),
   ).toHaveLength(1);
 });
+
+test('tells the telecom module the country of a community that it installed', async () => {
+  const { phone, services } = await createTestApp();
+
+  await runBackgroundTask(services);
+
+  expect(phone.telecom.store.getState().configuration.installedCountries).toEqual(['US']);
+});

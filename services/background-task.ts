@@ -5,8 +5,10 @@ export async function runBackgroundTask({
   preferences,
   notices,
   updates,
+  telecomConfiguration,
 }: Services): Promise<void> {
   await preferences.loadPreferences();
   await notices.refreshNotices('automatic');
   await updates.runScheduledUpdate();
+  await telecomConfiguration.sendConfiguration();
 }

@@ -27,7 +27,7 @@ interface RegionsServiceOptions {
   directory: Pick<DirectoryService, 'store'>;
 }
 
-function getInstalledCountries({ communities, subscriptions }: DirectoryState): string[] {
+export function getInstalledCountries({ communities, subscriptions }: DirectoryState): string[] {
   const countries = communities
     .filter(({ id }) => subscriptions[id]?.installedSha256)
     .map(({ countryCode }) => countryCode);

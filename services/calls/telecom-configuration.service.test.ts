@@ -1,10 +1,10 @@
 import { setImmediate } from 'node:timers/promises';
 
 import { createTestApp } from '@/dev/testing/test-app';
+import { relaunchApp } from '@/dev/testing/update-scenario';
 
 async function getConfigurationAfter(change) {
   const { services, phone } = await createTestApp();
-  services.regions.start();
   services.telecomConfiguration.start();
   await setImmediate();
   await change(services);
@@ -35,4 +35,13 @@ test('follows the countries of the installed communities', async () => {
   const configuration = await getConfigurationAfter(({ updates }) => updates.runScheduledUpdate());
 
   expect(configuration.installedCountries).toEqual(['US']);
+});
+
+test('keeps the installed countries while a new process loads the directory', async () => {
+  const app = await createTestApp();
+  await app.services.updates.runScheduledUpdate();
+
+  await relaunchApp(app).services.telecomConfiguration.sendConfiguration();
+
+  expect(app.phone.telecom.store.getState().configuration.installedCountries).toEqual(['US']);
 });

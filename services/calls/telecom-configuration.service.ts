@@ -1,14 +1,17 @@
 import { i18n } from '@/locales/i18n';
+import type { DirectoryService } from '@/services/directory/directory.service';
 import type { PreferencesService } from '@/services/preferences.service';
-import type { RegionsService } from '@/services/regions.service';
+import { getInstalledCountries } from '@/services/regions.service';
 import type { DeviceLocale, Unsubscribe } from '@/types/device.types';
 import type { Language } from '@/types/preferences.types';
 import type { TelecomConfiguration, TelecomModule } from '@/types/telecom.types';
-import { runDetached } from '@/utils/report-error';
+import { reportError, runDetached } from '@/utils/report-error';
 import { createSerialQueue } from '@/utils/serial-queue';
 
 export interface TelecomConfigurationService {
-  /** Sends the configuration to the telecom module now and after each change. */
+  /** Sends the configuration to the telecom module, unless it already has it. */
+  sendConfiguration(): Promise<void>;
+  /** Sends the configuration now and after each change. */
   start(): Unsubscribe;
 }
 
@@ -16,7 +19,7 @@ interface TelecomConfigurationServiceOptions {
   telecom: Pick<TelecomModule, 'setConfiguration'>;
   locale: DeviceLocale;
   preferences: Pick<PreferencesService, 'store'>;
-  regions: Pick<RegionsService, 'store'>;
+  directory: Pick<DirectoryService, 'store' | 'loadDirectory'>;
 }
 
 function getLabels(language: Language): TelecomConfiguration['labels'] {
@@ -53,7 +56,7 @@ export function createTelecomConfigurationService({
   telecom,
   locale,
   preferences,
-  regions,
+  directory,
 }: TelecomConfigurationServiceOptions): TelecomConfigurationService {
   const enqueueSend = createSerialQueue();
   let sentJson: string | null = null;
@@ -64,13 +67,15 @@ export function createTelecomConfigurationService({
       sourceOrder:
         callerIdOrder === 'contactFirst' ? ['contact', 'listing'] : ['listing', 'contact'],
       localeRegion: locale.getRegion(),
-      installedCountries: regions.store.getState().installedCountries,
+      installedCountries: getInstalledCountries(directory.store.getState()),
       isRtl: i18n.dir(language) === 'rtl',
       labels: getLabels(language),
     };
   }
 
   async function sendChangedConfiguration(): Promise<void> {
+    // Before that, the countries that the module has stored would be replaced with none.
+    await directory.loadDirectory().catch((error) => reportError('load directory', error));
     const configuration = getConfiguration();
     const json = JSON.stringify(configuration);
     if (json === sentJson) return;
@@ -78,19 +83,21 @@ export function createTelecomConfigurationService({
     sentJson = json;
   }
 
+  const sendConfiguration = (): Promise<void> => enqueueSend(sendChangedConfiguration);
+
   function scheduleSend(): void {
-    runDetached('configure telecom', enqueueSend(sendChangedConfiguration));
+    runDetached('configure telecom', sendConfiguration());
   }
 
   function start(): Unsubscribe {
     scheduleSend();
     const unsubscribePreferences = preferences.store.subscribe(scheduleSend);
-    const unsubscribeRegions = regions.store.subscribe(scheduleSend);
+    const unsubscribeDirectory = directory.store.subscribe(scheduleSend);
     return () => {
       unsubscribePreferences();
-      unsubscribeRegions();
+      unsubscribeDirectory();
     };
   }
 
-  return { start };
+  return { sendConfiguration, start };
 }
