@@ -5,7 +5,7 @@ import (
 	"strings"
 	"unicode"
 
-	"github.com/nyaruka/phonenumbers"
+	"github.com/nyaruka/phonenumbers/v2"
 )
 
 var (
@@ -73,8 +73,9 @@ func (n *fullNumber) isPossible() bool {
 // hasForeignGrouping reports whether text lacks the leading zero of n for another reason than a
 // numeric cell: such a cell has no separators, or has its first one after the area code.
 func (n *fullNumber) hasForeignGrouping(text string) bool {
+	const northAmericanCallingCode = 1
 	digits := RemoveSeparators(text)
-	if digits == text || n.parsed.GetCountryCode() == phonenumbers.NANPA_COUNTRY_CODE ||
+	if digits == text || n.parsed.GetCountryCode() == northAmericanCallingCode ||
 		digits != phonenumbers.GetNationalSignificantNumber(n.parsed) {
 		return false
 	}
@@ -84,7 +85,7 @@ func (n *fullNumber) hasForeignGrouping(text string) bool {
 
 // hasUsualLength reports whether n is as long as a mobile number of countryCode.
 func (n *fullNumber) hasUsualLength(countryCode string) bool {
-	example := phonenumbers.GetExampleNumberForType(countryCode, phonenumbers.MOBILE)
+	example := phonenumbers.GetExampleNumberForTypeInRegion(countryCode, phonenumbers.MOBILE)
 	return example != nil && n.parsed.GetCountryCode() == example.GetCountryCode() &&
 		!n.parsed.GetItalianLeadingZero() && len(n.e164) == len(phonenumbers.Format(example, phonenumbers.E164))
 }
