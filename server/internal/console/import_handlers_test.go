@@ -58,6 +58,17 @@ func TestAnOutdatedPreviewIsRefusedEachTimeItIsPosted(t *testing.T) {
 	}
 }
 
+func TestAnErrorThatAroseAfterThePreviewIsShown(t *testing.T) {
+	f := newFixture(t)
+	editor := f.signInAs("monsey")
+	previewPath := editor.upload(oneListingCSV)
+	f.db.Exec("UPDATE communities SET country_code = 'IL'")
+
+	page := editor.post(previewPath, "checksum", editor.fetchChecksum(previewPath))
+
+	assert.Contains(t, page.body, "“8455550101” is not a valid number")
+}
+
 func TestAFileWithAnErrorCannotBeApplied(t *testing.T) {
 	f := newFixture(t)
 	editor := f.signInAs("monsey")

@@ -33,7 +33,7 @@ type Import struct {
 
 // ImportRequest is a file and who imports it.
 type ImportRequest struct {
-	// ReadSheet runs while the drafts load, because each takes seconds for a large community.
+	// ReadSheet runs while the drafts load.
 	ReadSheet  func() (*sheet.Sheet, error)
 	FileName   string
 	ImportedBy string
@@ -55,21 +55,14 @@ func (s *Store) ParseSheet(ctx context.Context, community Community, content []b
 	return sheet.ParseWithDrafts(content, community.CountryCode, current), nil
 }
 
-// PlanImport returns what ApplyImport would do now. It changes nothing.
-func (s *Store) PlanImport(ctx context.Context, community Community, source *sheet.Sheet) (*importplan.Plan, error) {
-	state, err := loadState(s.db.WithContext(ctx), community)
-	if err != nil {
-		return nil, err
-	}
-	return importplan.New(source, state), nil
-}
-
-// ApplyImport replaces the community's drafts in one transaction. It returns ErrInvalidSheet, and
-// ErrStale if the plan is not the expected one. An import that changes nothing is not recorded.
+// ApplyImport replaces the community's drafts in one transaction. It returns ErrInvalidSheet, or
+// ErrStale along with a plan that is not the expected one. An import without changes is not recorded.
 func (s *Store) ApplyImport(ctx context.Context, community Community, request ImportRequest) (*importplan.Plan, error) {
 	var plan *importplan.Plan
 	err := s.editDrafts(ctx, community.ID, func(tx *gorm.DB) error {
-		source, state, err := loadImportInputs(tx, community, request)
+		source, state, err := loadImportInputs(request.ReadSheet, func() (importplan.State, error) {
+			return lockAndLoadState(tx, community)
+		})
 		if err != nil {
 			return err
 		}
@@ -91,14 +84,17 @@ func (s *Store) ApplyImport(ctx context.Context, community Community, request Im
 	return plan, err
 }
 
-func loadImportInputs(tx *gorm.DB, community Community, request ImportRequest) (*sheet.Sheet, importplan.State, error) {
+// loadImportInputs runs its arguments concurrently, because each takes seconds for a large community.
+func loadImportInputs(
+	readSheet func() (*sheet.Sheet, error), readState func() (importplan.State, error),
+) (*sheet.Sheet, importplan.State, error) {
 	var state importplan.State
 	var stateLoad errgroup.Group
 	stateLoad.Go(func() (err error) {
-		state, err = lockAndLoadState(tx, community)
+		state, err = readState()
 		return err
 	})
-	source, err := request.ReadSheet()
+	source, err := readSheet()
 	err = errors.Join(err, stateLoad.Wait())
 	return source, state, err
 }

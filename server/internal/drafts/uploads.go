@@ -1,6 +1,7 @@
 package drafts
 
 import (
+	"cmp"
 	"context"
 	"errors"
 
@@ -25,11 +26,7 @@ type Upload struct {
 // CreateUpload stores a file with its preview, and sets upload.ID. It replaces the editor's
 // previous upload to the community.
 func (s *Store) CreateUpload(ctx context.Context, community Community, upload *Upload) error {
-	source, err := s.ParseSheet(ctx, community, upload.Content)
-	if err != nil {
-		return err
-	}
-	preview, err := s.previewImport(ctx, community, source)
+	preview, err := s.previewImport(ctx, community, upload.Content)
 	if err != nil {
 		return err
 	}
@@ -47,15 +44,18 @@ func (s *Store) CreateUpload(ctx context.Context, community Community, upload *U
 	}))
 }
 
-func (s *Store) previewImport(ctx context.Context, community Community, source *sheet.Sheet) (importplan.Preview, error) {
-	if len(source.Errors) > 0 {
-		return importplan.NewPreview(source, &importplan.Plan{}), nil
-	}
-	plan, err := s.PlanImport(ctx, community, source)
+func (s *Store) previewImport(ctx context.Context, community Community, content []byte) (importplan.Preview, error) {
+	source, state, err := loadImportInputs(
+		func() (*sheet.Sheet, error) { return s.ParseSheet(ctx, community, content) },
+		func() (importplan.State, error) { return loadState(s.db.WithContext(ctx), community) },
+	)
 	if err != nil {
 		return importplan.Preview{}, err
 	}
-	return importplan.NewPreview(source, plan), nil
+	if len(source.Errors) > 0 {
+		return importplan.NewPreview(source, &importplan.Plan{}), nil
+	}
+	return importplan.NewPreview(source, importplan.New(source, state)), nil
 }
 
 func (s *Store) selectUpload(ctx context.Context, communityID, uploadID string) *gorm.DB {
@@ -70,11 +70,15 @@ func (s *Store) FindUpload(ctx context.Context, communityID, uploadID string) (U
 }
 
 // ApplyUpload imports an upload and deletes it. If the import would differ from the preview with
-// approvedChecksum, it imports nothing, stores a new preview and returns ErrStale.
+// approvedChecksum, it imports nothing, stores a new preview and returns ErrStale. It returns
+// ErrInvalidSheet if the preview has errors.
 func (s *Store) ApplyUpload(ctx context.Context, community Community, uploadID, approvedChecksum, importedBy string) (*importplan.Plan, error) {
 	var upload Upload
 	if err := s.selectUpload(ctx, community.ID, uploadID).Take(&upload).Error; err != nil {
 		return nil, wrapError("find upload", err)
+	}
+	if len(upload.Preview.Errors) > 0 {
+		return nil, ErrInvalidSheet
 	}
 	var source *sheet.Sheet
 	readSheet := func() (_ *sheet.Sheet, err error) {
@@ -84,22 +88,16 @@ func (s *Store) ApplyUpload(ctx context.Context, community Community, uploadID, 
 	plan, err := s.ApplyImport(ctx, community, ImportRequest{
 		ReadSheet: readSheet, FileName: upload.FileName, ImportedBy: importedBy, ExpectedChecksum: &approvedChecksum,
 	})
-	if errors.Is(err, ErrStale) {
-		if err := s.refreshPreview(ctx, community, uploadID, source); err != nil {
-			return nil, err
+	// A file that had no errors can gain some when the drafts or the community's country change.
+	if errors.Is(err, ErrStale) || errors.Is(err, ErrInvalidSheet) {
+		upload.Preview = importplan.NewPreview(source, cmp.Or(plan, &importplan.Plan{}))
+		if err := s.db.WithContext(ctx).Select("preview").Updates(&upload).Error; err != nil {
+			return nil, wrapError("update preview", err)
 		}
+		return nil, ErrStale
 	}
 	if err != nil {
 		return nil, err
 	}
 	return plan, wrapError("delete upload", s.db.WithContext(ctx).Delete(&Upload{ID: uploadID}).Error)
-}
-
-func (s *Store) refreshPreview(ctx context.Context, community Community, uploadID string, source *sheet.Sheet) error {
-	preview, err := s.previewImport(ctx, community, source)
-	if err != nil {
-		return err
-	}
-	err = s.db.WithContext(ctx).Select("preview").Updates(&Upload{ID: uploadID, Preview: preview}).Error
-	return wrapError("update preview", err)
 }

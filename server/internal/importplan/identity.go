@@ -5,6 +5,7 @@ import (
 	"strings"
 
 	"kolkehila.app/server/internal/listing"
+	"kolkehila.app/server/internal/parallel"
 )
 
 // titleWords are shared by unrelated names.
@@ -51,11 +52,7 @@ func newIdentity(source *listing.Listing) *identity {
 }
 
 func newIdentities(listings []*listing.Listing) []*identity {
-	identities := make([]*identity, len(listings))
-	for index, source := range listings {
-		identities[index] = newIdentity(source)
-	}
-	return identities
+	return parallel.Map(listings, newIdentity)
 }
 
 func (i *identity) measureResemblance(other *identity) resemblance {

@@ -35,7 +35,7 @@ func keepAbsentFields(after *listing.Listing, row *identity, hasColumn map[listi
 	copyIf(!hasColumn[listing.FieldDetails], &after.Details, before.Details)
 	copyIf(!hasColumn[listing.FieldEmergency], &after.IsEmergency, before.IsEmergency)
 
-	hasSameStreet := slices.Equal(listing.FoldWords(after.Street), listing.FoldWords(before.Street))
+	hasSameStreet := !hasColumn[listing.FieldStreet] || row.street == row.match.street
 	copyIf(!hasColumn[listing.FieldPostal] && hasSameStreet, &after.Postal, before.Postal)
 	copyIf(!hasColumn[listing.FieldLat] && hasSameStreet, &after.Lat, before.Lat)
 	copyIf(!hasColumn[listing.FieldLat] && hasSameStreet, &after.Lng, before.Lng)

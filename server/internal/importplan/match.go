@@ -70,12 +70,16 @@ func matchInOrder(rows, candidates []*identity, listKeys keyFunction) {
 func matchUniquePairs(rows, candidates []*identity, listKeys keyFunction) {
 	rowsByKey, candidatesByKey := indexUnmatched(rows, listKeys), indexUnmatched(candidates, listKeys)
 	for _, row := range rows {
+		if row.match != nil {
+			continue
+		}
 		for _, key := range listKeys(row) {
-			if row.match != nil || len(rowsByKey[key]) != 1 || len(candidatesByKey[key]) != 1 {
+			if len(rowsByKey[key]) != 1 || len(candidatesByKey[key]) != 1 {
 				continue
 			}
 			if candidate := candidatesByKey[key][0]; candidate.match == nil && !row.hasOtherExternalID(candidate) {
 				row.match, candidate.match = candidate, row
+				break
 			}
 		}
 	}

@@ -8,6 +8,7 @@ import (
 	"slices"
 
 	"kolkehila.app/server/internal/listing"
+	"kolkehila.app/server/internal/parallel"
 	"kolkehila.app/server/internal/sheet"
 )
 
@@ -36,48 +37,64 @@ type Plan struct {
 	KeptPrivate []Change
 }
 
-// New plans the import of source, which replaces all current listings. It modifies neither argument.
+// New plans the import of source, which replaces all current listings. It completes the listings
+// of source in place, so a sheet can be planned only once.
 func New(source *sheet.Sheet, state State) *Plan {
-	rows := make([]*identity, len(source.Rows))
-	usedExternalIDs := map[string]bool{}
-	for index, row := range source.Rows {
-		rows[index] = newIdentity(row.Listing)
-		usedExternalIDs[row.Listing.ExternalID] = true
-	}
+	rows := parallel.Map(source.Rows, func(row sheet.Row) *identity { return newIdentity(row.Listing) })
 	current, former := newIdentities(state.Current), newIdentities(state.Former)
 	for _, candidate := range former {
 		candidate.isFormer = true
 	}
 	candidates := slices.Concat(current, former)
 	matchIdentities(rows, candidates, state.CountryCode)
-	privacy := newPrivacyIndex(candidates, rows)
 
 	plan := &Plan{}
-	for index, row := range rows {
-		change := Change{RowNumber: source.Rows[index].Number, After: new(*row.listing)}
-		if row.match != nil {
-			inheritIDs(change.After, row.match.listing, usedExternalIDs)
-			inheritPrivacy(change.After, row.match.listing)
-		}
-		var before *identity
-		if row.match != nil && !row.match.isFormer {
-			before, change.Before = row.match, row.match.listing
-			keepAbsentFields(change.After, row, source.Fields)
-		}
-		privacy.protect(change.After, before, row)
-		plan.reportIfKeptPrivate(change, row.listing)
-		if change.Before != nil && isUnchanged(change, state.CountryCode) {
-			plan.UnchangedCount++
-		} else {
-			plan.add(change)
-		}
-	}
 	for _, candidate := range current {
 		if candidate.match == nil {
 			plan.add(Change{Before: candidate.listing})
 		}
 	}
+	changes := plan.completeRows(source, rows, newPrivacyIndex(candidates, rows))
+	isUnchangedByIndex := parallel.Map(changes, func(change Change) bool { return isUnchanged(change, state.CountryCode) })
+	for index, change := range changes {
+		if isUnchangedByIndex[index] {
+			plan.UnchangedCount++
+		} else {
+			plan.add(change)
+		}
+	}
 	return plan
+}
+
+// completeRows gives the listing of each row the ids, the fields and the privacy that it inherits.
+// It fills KeptPrivate, and returns a change for each row.
+func (p *Plan) completeRows(source *sheet.Sheet, rows []*identity, privacy privacyIndex) []Change {
+	usedExternalIDs := map[string]bool{}
+	for _, row := range rows {
+		usedExternalIDs[row.listing.ExternalID] = true
+	}
+	changes := make([]Change, len(rows))
+	for index, row := range rows {
+		change := Change{RowNumber: source.Rows[index].Number, After: row.listing}
+		// Each step compares the row as the file has it, so they write to a copy.
+		completed := *row.listing
+		if row.match != nil {
+			inheritIDs(&completed, row.match.listing, usedExternalIDs)
+			inheritPrivacy(&completed, row.match.listing)
+		}
+		var before *identity
+		if row.match != nil && !row.match.isFormer {
+			before, change.Before = row.match, row.match.listing
+			keepAbsentFields(&completed, row, source.Fields)
+		}
+		privacy.protect(&completed, before, row)
+		if !hasSamePrivacy(&completed, row.listing) {
+			p.KeptPrivate = append(p.KeptPrivate, change)
+		}
+		*row.listing = completed
+		changes[index] = change
+	}
+	return changes
 }
 
 func (p *Plan) add(change Change) {
@@ -94,6 +111,9 @@ func (p *Plan) add(change Change) {
 // isUnchanged also accepts the draft as an export would bring it back, because parsing normalizes
 // text that was written in psql, such as a repeated space.
 func isUnchanged(change Change, countryCode string) bool {
+	if change.Before == nil {
+		return false
+	}
 	if len(listing.FindChangedFields(change.Before, change.After)) == 0 {
 		return true
 	}
@@ -108,8 +128,11 @@ func (p *Plan) ListChanges() []Change {
 // ComputeChecksum returns a digest that differs between plans with different effects.
 func (p *Plan) ComputeChecksum() string {
 	digest := sha256.New()
-	for _, change := range p.ListChanges() {
-		digest.Write([]byte(listing.ComputeChecksum(change.Before) + ">" + listing.ComputeChecksum(change.After) + "\n"))
+	lines := parallel.Map(p.ListChanges(), func(change Change) []byte {
+		return []byte(listing.ComputeChecksum(change.Before) + ">" + listing.ComputeChecksum(change.After) + "\n")
+	})
+	for _, line := range lines {
+		digest.Write(line)
 	}
 	return hex.EncodeToString(digest.Sum(nil))
 }

@@ -63,9 +63,6 @@ func inheritPrivacy(target, source *listing.Listing) {
 	target.IsAddressHidden = target.IsAddressHidden || source.IsAddressHidden
 }
 
-// reportIfKeptPrivate records change if it is more private than intended.
-func (p *Plan) reportIfKeptPrivate(change Change, intended *listing.Listing) {
-	if change.After.IsUnlisted != intended.IsUnlisted || change.After.IsAddressHidden != intended.IsAddressHidden {
-		p.KeptPrivate = append(p.KeptPrivate, change)
-	}
+func hasSamePrivacy(first, second *listing.Listing) bool {
+	return first.IsUnlisted == second.IsUnlisted && first.IsAddressHidden == second.IsAddressHidden
 }

@@ -6,6 +6,7 @@ import (
 	"slices"
 
 	"kolkehila.app/server/internal/listing"
+	"kolkehila.app/server/internal/parallel"
 )
 
 // UndoRecord holds what is needed to reverse one applied change.
@@ -18,15 +19,13 @@ type UndoRecord struct {
 
 // ListUndoRecords requires every added listing to have its ID.
 func (p *Plan) ListUndoRecords() []UndoRecord {
-	var records []UndoRecord
-	for _, change := range p.ListChanges() {
-		records = append(records, UndoRecord{
+	return parallel.Map(p.ListChanges(), func(change Change) UndoRecord {
+		return UndoRecord{
 			ListingID:     cmp.Or(change.After, change.Before).ID,
 			Before:        change.Before,
 			AfterChecksum: computeChecksumWithoutPrivacy(change.After),
-		})
-	}
-	return records
+		}
+	})
 }
 
 // NewUndo plans the reversal of records. It lists nobody who is unlisted and shows no hidden
@@ -81,7 +80,9 @@ func (p *Plan) protectRestored(current, untouched []*listing.Listing) {
 			inheritPrivacy(change.After, change.Before)
 		}
 		privacy.protect(change.After, before, rows[len(untouched)+index])
-		p.reportIfKeptPrivate(change, &intended)
+		if !hasSamePrivacy(change.After, &intended) {
+			p.KeptPrivate = append(p.KeptPrivate, change)
+		}
 	}
 }
 

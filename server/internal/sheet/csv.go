@@ -116,9 +116,9 @@ func (t *table) checkCellCounts() {
 	if len(t.records) == 0 {
 		return
 	}
-	shortest := slices.MinFunc(t.records, func(first, second record) int { return first.cellCount - second.cellCount })
+	shortest := slices.MinFunc(t.records, func(first, second *record) int { return first.cellCount - second.cellCount })
 	expectedCount := max(t.header.cellCount, shortest.cellCount)
-	t.records = slices.DeleteFunc(t.records, func(row record) bool {
+	t.records = slices.DeleteFunc(t.records, func(row *record) bool {
 		isShifted := row.cellCount > expectedCount || len(row.cells) > t.header.cellCount
 		if isShifted {
 			t.errors = append(t.errors, Problem{Row: row.number, Message: fmt.Sprintf(

@@ -96,14 +96,16 @@ func (h *header) validate() []Problem {
 }
 
 // findUnusedColumns describes each column that is not read and has a header or a value.
-func (h *header) findUnusedColumns(records []record) []string {
+func (h *header) findUnusedColumns(records []*record) []string {
+	var hasValue [maxColumnCount]bool
+	for _, row := range append([]*record{&h.record}, records...) {
+		for index, cell := range row.cells {
+			hasValue[index] = hasValue[index] || !isBlank(cell)
+		}
+	}
 	var columns []string
 	for index := range maxColumnCount {
-		if h.getField(index) != "" {
-			continue
-		}
-		hasValue := func(row record) bool { return index < len(row.cells) && !isBlank(row.cells[index]) }
-		if hasValue(h.record) || slices.ContainsFunc(records, hasValue) {
+		if hasValue[index] && h.getField(index) == "" {
 			columns = append(columns, h.describeColumn(index))
 		}
 	}

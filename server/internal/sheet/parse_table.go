@@ -5,12 +5,13 @@ import (
 	"slices"
 
 	"kolkehila.app/server/internal/listing"
+	"kolkehila.app/server/internal/parallel"
 )
 
 // batchRowCount bounds the work that is wasted after MaxProblemCount errors.
-const batchRowCount = 2000
+const batchRowCount = 1000
 
-func parseTable(source *table, countryCode string, drafts []*listing.Listing) *Sheet {
+func parseTable(source *table, parser rowParser) *Sheet {
 	if source.header == nil {
 		return &Sheet{Errors: []Problem{{Message: missingHeaderMessage}}}
 	}
@@ -21,21 +22,21 @@ func parseTable(source *table, countryCode string, drafts []*listing.Listing) *S
 	for _, problem := range slices.Concat(source.header.validate(), source.errors) {
 		result.addError(problem)
 	}
-	for _, problem := range slices.Concat(source.header.checkFirstNames(source.records), source.warnings) {
+	for _, problem := range slices.Concat(source.header.detectFirstNames(source.records), source.warnings) {
 		result.addWarning(problem)
 	}
 	if len(source.records) == 0 && len(result.Errors) == 0 {
 		result.addError(Problem{Message: "The file has column headings but no listings below them."})
 	}
 
-	parser := newRowParser(source.header, countryCode, drafts)
+	parseRow := func(row *record) parsedRow { return parser.parseOnce(source.header, row) }
 	duplicates := duplicateFinder{rowByID: map[string]int{}, rowByNameAndPhone: map[string]int{}}
 	for batch := range slices.Chunk(source.records, batchRowCount) {
-		for index, parsed := range parser.parseRows(batch) {
+		for index, parsed := range parallel.Map(batch, parseRow) {
 			if !parsed.hasError() {
 				parsed.problems = append(parsed.problems, duplicates.check(batch[index].number, parsed.listing)...)
 			}
-			result.addRow(source.header, batch[index], parsed)
+			result.addRow(source.header, *batch[index], parsed)
 		}
 		if len(result.Errors) == MaxProblemCount {
 			break

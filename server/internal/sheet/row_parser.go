@@ -1,9 +1,9 @@
 package sheet
 
 import (
-	"runtime"
 	"slices"
-	"sync"
+
+	"golang.org/x/sync/errgroup"
 
 	"kolkehila.app/server/internal/listing"
 )
@@ -18,15 +18,14 @@ func (r parsedRow) hasError() bool {
 	return r.privacyError != nil || listing.HasError(r.problems)
 }
 
-// rowParser turns the records under one header into listings.
+// rowParser turns records into listings.
 type rowParser struct {
-	header       *header
 	countryCode  string
 	draftsByName map[string][]*listing.Listing
 }
 
-func newRowParser(columns *header, countryCode string, drafts []*listing.Listing) rowParser {
-	parser := rowParser{header: columns, countryCode: countryCode, draftsByName: map[string][]*listing.Listing{}}
+func newRowParser(countryCode string, drafts []*listing.Listing) rowParser {
+	parser := rowParser{countryCode: countryCode, draftsByName: map[string][]*listing.Listing{}}
 	for _, draft := range drafts {
 		name := listing.CleanText(draft.DisplayName)
 		parser.draftsByName[name] = append(parser.draftsByName[name], draft)
@@ -34,29 +33,30 @@ func newRowParser(columns *header, countryCode string, drafts []*listing.Listing
 	return parser
 }
 
-// parseRows uses every core, because validating phone numbers is most of an import's time.
-func (p rowParser) parseRows(records []record) []parsedRow {
-	rows := make([]parsedRow, len(records))
-	workerCount := runtime.GOMAXPROCS(0)
-	var workers sync.WaitGroup
-	for workerIndex := range workerCount {
-		workers.Go(func() {
-			for index := workerIndex; index < len(records); index += workerCount {
-				rows[index] = p.parseRow(records[index])
-			}
-		})
-	}
-	workers.Wait()
-	return rows
+// tryParseInBackground calls parseOnce for each of records, unless tasks is at its limit.
+func (p rowParser) tryParseInBackground(tasks *errgroup.Group, columns *header, records []*record) {
+	tasks.TryGo(func() error {
+		for _, row := range records {
+			p.parseOnce(columns, row)
+		}
+		return nil
+	})
 }
 
-func (p rowParser) parseRow(row record) parsedRow {
-	values, cellProblems := p.header.readValues(row, p.countryCode)
+func (p rowParser) parseOnce(columns *header, row *record) parsedRow {
+	if row.parsed == nil {
+		row.parsed = new(p.parseRow(columns, *row))
+	}
+	return *row.parsed
+}
+
+func (p rowParser) parseRow(columns *header, row record) parsedRow {
+	values, cellProblems := columns.readValues(row, p.countryCode)
 	parsed, problems := listing.Parse(values, p.countryCode)
 	result := parsedRow{
 		listing:      parsed,
 		problems:     append(problems, cellProblems...),
-		privacyError: p.header.findUnmetPrivacyRequest(row, parsed),
+		privacyError: columns.findUnmetPrivacyRequest(row, parsed),
 	}
 	if !result.hasError() {
 		return result

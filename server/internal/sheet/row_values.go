@@ -90,9 +90,9 @@ func assembleStreet(values listing.Values, countryCode string) string {
 	}
 }
 
-// checkFirstNames returns a warning if most names lack the last name beside them. It then sets
+// detectFirstNames returns a warning if most names lack the last name beside them. It then sets
 // isLastNameAppended, except for the template, where "name" is the whole name by definition.
-func (h *header) checkFirstNames(records []record) []Problem {
+func (h *header) detectFirstNames(records []*record) []Problem {
 	nameIndex, lastNameIndex := slices.Index(h.fields, listing.FieldName), slices.Index(h.fields, listing.FieldLastName)
 	if nameIndex < 0 || lastNameIndex < 0 || h.hasColumn(fieldFirstName) {
 		return nil
@@ -113,6 +113,9 @@ func (h *header) checkFirstNames(records []record) []Problem {
 	message := "This column seems to hold first names only. To have the last name added, head it “first name”."
 	if h.isLastNameAppended {
 		message = "This column seems to hold first names, so the last name is added where it is missing."
+		for _, row := range records {
+			row.parsed = nil
+		}
 	}
 	return []Problem{{Row: h.number, Column: h.describeColumn(nameIndex), Message: message}}
 }

@@ -76,19 +76,20 @@ func Parse(content []byte, countryCode string) *Sheet {
 // ParseWithDrafts also accepts each row that is the unchanged export of one of drafts, because psql
 // accepts values that a spreadsheet may not introduce.
 func ParseWithDrafts(content []byte, countryCode string, drafts []*listing.Listing) *Sheet {
-	source, problem := readTable(content)
+	parser := newRowParser(countryCode, drafts)
+	source, problem := readTable(content, parser)
 	if problem != nil {
 		return &Sheet{Errors: []Problem{*problem}}
 	}
-	return parseTable(source, countryCode, drafts)
+	return parseTable(source, parser)
 }
 
-func readTable(content []byte) (*table, *Problem) {
+func readTable(content []byte, parser rowParser) (*table, *Problem) {
 	switch {
 	case len(content) > MaxFileBytes:
 		return nil, &Problem{Message: "The file is larger than 50 MB. Remove pictures and unused worksheets."}
 	case bytes.HasPrefix(content, zipSignature):
-		return readWorkbook(content)
+		return readWorkbook(content, parser)
 	case bytes.HasPrefix(content, compoundFileSignature):
 		return nil, &Problem{Message: "This is an old Excel file (.xls), or it has a password. " +
 			"Save it as .xlsx without a password."}

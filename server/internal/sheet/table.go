@@ -16,6 +16,8 @@ type record struct {
 	cells  []string
 	// cellCount includes the trailing blank cells.
 	cellCount int
+	// parsed caches the result of rowParser.parseOnce.
+	parsed *parsedRow
 }
 
 func (r record) getCell(columnIndex int) string {
@@ -29,6 +31,7 @@ func (r *record) setCell(columnIndex int, cell string) {
 	r.cells = append(r.cells, make([]string, max(0, columnIndex+1-len(r.cells)))...)
 	r.cells[columnIndex] = cell
 	r.cellCount = max(r.cellCount, len(r.cells))
+	r.parsed = nil
 }
 
 // table collects the header and the data rows of a file, in either format.
@@ -39,7 +42,7 @@ type table struct {
 	lastTitleRow  record
 	// textBytes is bounded, because many cells of a small workbook can refer to one long string.
 	textBytes int
-	records   []record
+	records   []*record
 	errors    []Problem
 	warnings  []Problem
 }
@@ -70,7 +73,7 @@ func (t *table) addRow(number int, cells []string) *Problem {
 	case len(t.records) == MaxRowCount:
 		return &Problem{Message: "The file has more than 200,000 rows, which is the limit for one community."}
 	default:
-		t.records = append(t.records, row)
+		t.records = append(t.records, &row)
 	}
 	return nil
 }
