@@ -14,37 +14,38 @@ CREATE TYPE publish_result AS (
 
 -- Each listed draft as the Listing of openapi.yaml, without updatedVersion.
 CREATE VIEW listing_documents AS
-SELECT community_id, id, display_name, coalesce(last_name, display_name) AS sort_name,
+SELECT community_id, listings.id, display_name, coalesce(last_name, display_name) AS sort_name,
   phones.phone_count, phones.has_primary_phone,
-  json_strip_nulls(json_build_object(
-    'id', id,
-    'kind', kind,
-    'displayName', display_name,
-    'lastName', nullif(last_name, ''),
-    'hebrewName', nullif(hebrew_name, ''),
-    'businessType', nullif(business_type, ''),
-    'keywords', keywords,
-    'street', CASE WHEN is_address_hidden THEN '' ELSE street END,
-    'city', city,
-    'postal', CASE WHEN NOT is_address_hidden THEN nullif(postal, '') END,
-    'lat', CASE WHEN NOT is_address_hidden THEN lat END,
-    'lng', CASE WHEN NOT is_address_hidden THEN lng END,
-    'email', email,
-    'website', website,
-    'details', nullif(details, ''),
-    'isEmergency', is_emergency,
-    'phones', phones.documents
-  ))::text AS document
+  json_strip_nulls(row_to_json(listing))::text AS document
 FROM listings
 CROSS JOIN LATERAL (
   SELECT count(*) AS phone_count, coalesce(bool_or(is_primary), false) AS has_primary_phone,
-    json_agg(json_build_object(
-      'e164', e164, 'shortCode', short_code, 'extension', extension,
-      'label', label, 'isPrimary', is_primary
-    ) ORDER BY is_primary DESC, listing_phones.id) AS documents
+    json_agg(phone ORDER BY is_primary DESC, listing_phones.id) AS documents
   FROM listing_phones
+  CROSS JOIN LATERAL (
+    SELECT e164, short_code AS "shortCode", extension, label, is_primary AS "isPrimary"
+  ) phone
   WHERE listing_id = listings.id
 ) phones
+CROSS JOIN LATERAL (
+  SELECT id,
+    kind,
+    display_name AS "displayName",
+    nullif(last_name, '') AS "lastName",
+    nullif(hebrew_name, '') AS "hebrewName",
+    nullif(business_type, '') AS "businessType",
+    keywords,
+    CASE WHEN is_address_hidden THEN '' ELSE street END AS street,
+    city,
+    CASE WHEN NOT is_address_hidden THEN nullif(postal, '') END AS postal,
+    CASE WHEN NOT is_address_hidden THEN lat END AS lat,
+    CASE WHEN NOT is_address_hidden THEN lng END AS lng,
+    email,
+    website,
+    nullif(details, '') AS details,
+    is_emergency AS "isEmergency",
+    phones.documents AS phones
+) listing
 WHERE NOT is_unlisted;
 
 -- Creates the temporary table draft_snapshot, which the later steps read. The drafts are read in
@@ -71,7 +72,8 @@ BEGIN
   )
   SELECT id, is_removed, display_name, sort_name, phone_count, has_primary_phone, content_hash,
     updated_version,
-    convert_to(left(document, -1) || ',"updatedVersion":' || updated_version || E'}\n', 'UTF8') AS line
+    rtrim(convert_to(document, 'UTF8'), '}')
+      || convert_to(',"updatedVersion":' || updated_version || E'}\n', 'UTF8') AS line
   FROM compared;
 END $$;
 -- +goose StatementEnd
@@ -180,6 +182,7 @@ CREATE FUNCTION publish_community(
 LANGUAGE plpgsql SECURITY DEFINER
 SET search_path = public, pg_temp
 SET jit = off
+SET work_mem = '64MB' -- Sorts the file of 100,000 listings without writing it to disk.
 SET extra_float_digits = 1 -- Coordinates, and so hashes, must not depend on the caller's setting.
 AS $$
 DECLARE
