@@ -9,6 +9,7 @@ import (
 	"mime/quotedprintable"
 	"net"
 	netmail "net/mail"
+	"net/url"
 	"os/exec"
 	"strconv"
 	"sync"
@@ -16,6 +17,7 @@ import (
 	"testing"
 	"time"
 
+	"github.com/emersion/go-sasl"
 	"github.com/emersion/go-smtp"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
@@ -31,11 +33,21 @@ var invitation = mail.Message{To: "rivka@example.org", Subject: "Invitation", Bo
 type inbox struct {
 	refusalCount atomic.Int32
 	messages     chan []byte
+	credentials  atomic.Value
 }
 
 func (*inbox) Mail(string, *smtp.MailOptions) error { return nil }
 func (*inbox) Reset()                               {}
 func (*inbox) Logout() error                        { return nil }
+
+func (*inbox) AuthMechanisms() []string { return []string{sasl.Plain} }
+
+func (i *inbox) Auth(string) (sasl.Server, error) {
+	return sasl.NewPlainServer(func(_, username, password string) error {
+		i.credentials.Store(username + " " + password)
+		return nil
+	}), nil
+}
 
 func (i *inbox) Rcpt(string, *smtp.RcptOptions) error {
 	if i.refusalCount.Add(-1) >= 0 {
@@ -70,7 +82,7 @@ func listenOnFreePort(t *testing.T) net.Listener {
 	return listener
 }
 
-func startRedis(t *testing.T) (url string) {
+func startRedis(t *testing.T) (redisURL string) {
 	listener := listenOnFreePort(t)
 	address := listener.Addr().(*net.TCPAddr)
 	require.NoError(t, listener.Close())
@@ -88,13 +100,15 @@ func startRedis(t *testing.T) (url string) {
 	return "redis://" + address.String()
 }
 
-func startServers(t *testing.T) (mail.Config, *inbox) {
+func startServers(t *testing.T, user *url.Userinfo) (mail.Config, *inbox) {
 	received := &inbox{messages: make(chan []byte, 1)}
 	server := smtp.NewServer(smtp.BackendFunc(func(*smtp.Conn) (smtp.Session, error) { return received, nil }))
+	server.AllowInsecureAuth = true
 	listener := listenOnFreePort(t)
 	runUntilCleanup(t, func() error { return server.Serve(listener) })
 	t.Cleanup(func() { require.NoError(t, server.Close()) })
-	return mail.Config{SMTPURL: "smtp://" + listener.Addr().String(), RedisURL: startRedis(t), From: "console@example.org"}, received
+	smtpURL := url.URL{Scheme: "smtp", User: user, Host: listener.Addr().String()}
+	return mail.Config{SMTPURL: smtpURL.String(), RedisURL: startRedis(t), From: "console@example.org"}, received
 }
 
 func runUntilCleanup(t *testing.T, run func() error) {
@@ -103,8 +117,8 @@ func runUntilCleanup(t *testing.T, run func() error) {
 	t.Cleanup(task.Wait)
 }
 
-func startQueue(t *testing.T) (*mail.Queue, *inbox) {
-	config, received := startServers(t)
+func startQueue(t *testing.T, user *url.Userinfo) (*mail.Queue, *inbox) {
+	config, received := startServers(t, user)
 	queue, err := mail.NewQueue(config, slog.New(slog.DiscardHandler))
 	require.NoError(t, err)
 	runUntilCleanup(t, func() error { return queue.Run(t.Context()) })
@@ -112,7 +126,7 @@ func startQueue(t *testing.T) (*mail.Queue, *inbox) {
 }
 
 func TestQueueDeliversAMessage(t *testing.T) {
-	queue, received := startQueue(t)
+	queue, received := startQueue(t, nil)
 
 	require.NoError(t, queue.Enqueue(t.Context(), invitation))
 
@@ -122,8 +136,17 @@ func TestQueueDeliversAMessage(t *testing.T) {
 	assert.Contains(t, body, invitation.Body)
 }
 
+func TestQueueAuthenticatesToALoopbackServerWithoutTLS(t *testing.T) {
+	queue, received := startQueue(t, url.UserPassword("console", "p@ssword"))
+
+	require.NoError(t, queue.Enqueue(t.Context(), invitation))
+
+	received.waitForMessage(t)
+	assert.Equal(t, "console p@ssword", received.credentials.Load())
+}
+
 func TestQueueRetriesATemporaryRefusal(t *testing.T) {
-	queue, received := startQueue(t)
+	queue, received := startQueue(t, nil)
 	received.refusalCount.Store(1)
 
 	require.NoError(t, queue.Enqueue(t.Context(), invitation))

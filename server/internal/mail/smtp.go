@@ -37,15 +37,17 @@ func newSender(smtpURL, from string) (*sender, error) {
 		return nil, fmt.Errorf("parse the port of SMTP_URL: %w", err)
 	}
 
-	options := []gomail.Option{gomail.WithPort(port)}
+	options, authType := []gomail.Option{gomail.WithPort(port)}, gomail.SMTPAuthAutoDiscover
 	if server.Scheme == "smtps" {
 		options = append(options, gomail.WithSSL())
 	} else if server.Hostname() == "localhost" || net.ParseIP(server.Hostname()).IsLoopback() {
 		// Every other server must offer STARTTLS, which is go-mail's default.
 		options = append(options, gomail.WithTLSPolicy(gomail.NoTLS))
+		// Without TLS, discovery refuses PLAIN, which is all that most servers offer.
+		authType = gomail.SMTPAuthPlainNoEnc
 	}
 	if password, hasPassword := server.User.Password(); hasPassword {
-		options = append(options, gomail.WithSMTPAuth(gomail.SMTPAuthAutoDiscover),
+		options = append(options, gomail.WithSMTPAuth(authType),
 			gomail.WithUsername(server.User.Username()), gomail.WithPassword(password))
 	}
 	client, err := gomail.NewClient(server.Hostname(), options...)
