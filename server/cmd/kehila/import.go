@@ -2,6 +2,7 @@ package main
 
 import (
 	"context"
+	"errors"
 	"flag"
 	"fmt"
 	"os"
@@ -74,6 +75,9 @@ func importFile(ctx context.Context, store *drafts.Store, community drafts.Commu
 
 func undoLastImport(ctx context.Context, store *drafts.Store, community drafts.Community) error {
 	lastImport, err := store.FindLastImport(ctx, community.ID)
+	if errors.Is(err, drafts.ErrNotFound) {
+		return fmt.Errorf("community %q has no import to undo", community.ID)
+	}
 	if err != nil {
 		return err
 	}

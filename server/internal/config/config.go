@@ -36,7 +36,8 @@ func LoadDatabase() (Database, error) {
 func LoadServer() (Server, error) {
 	server, err := env.ParseAs[Server]()
 	if err != nil {
-		return Server{}, err
+		// Every other variable is text, which cannot fail to parse.
+		return Server{}, fmt.Errorf("LOG_LEVEL must be debug, info, warn or error: %w", err)
 	}
 	server.CORSOrigins, err = parseList(server.CORSOrigins, IsOrigin)
 	if err != nil {

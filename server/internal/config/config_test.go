@@ -40,6 +40,7 @@ func TestAnInvalidValueIsNamedWithItsVariable(t *testing.T) {
 		"*":                        "CORS_ORIGINS",
 		"app.example":              "CORS_ORIGINS",
 		"https://app.example/path": "CORS_ORIGINS",
+		"loud":                     "LOG_LEVEL",
 		"localhost":                "TRUSTED_PROXIES",
 	} {
 		t.Run(value, func(t *testing.T) {
