@@ -12,9 +12,9 @@ import (
 // MinPasswordLength is in characters.
 const MinPasswordLength = 12
 
-// decoyPasswordHash has bcrypt's default cost and no known password. Comparing with it makes an
+// dummyPasswordHash has bcrypt's default cost and no known password. Comparing with it makes an
 // unknown address take as long as a wrong password.
-const decoyPasswordHash = "$2a$10$AAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAA"
+const dummyPasswordHash = "$2a$10$AAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAA"
 
 var (
 	// ErrPasswordTooShort reports a password under MinPasswordLength.
@@ -42,7 +42,7 @@ func (s *Store) Authenticate(ctx context.Context, email, password string) (Edito
 	}
 	hash := editor.PasswordHash
 	if hash == "" {
-		hash = decoyPasswordHash
+		hash = dummyPasswordHash
 	}
 	if bcrypt.CompareHashAndPassword([]byte(hash), []byte(password)) != nil || editor.PasswordHash == "" {
 		return Editor{}, ErrInvalidCredentials

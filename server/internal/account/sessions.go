@@ -52,12 +52,19 @@ func (s *Sessions) Start(ctx context.Context, editor Editor) (string, error) {
 	return jwt.NewWithClaims(jwt.SigningMethodHS256, claims).SignedString(s.secret)
 }
 
-// ParseSessionID verifies the signature and expiry of token. The session may still have ended.
-func (s *Sessions) ParseSessionID(token string) (sessionID string, isValid bool) {
+// IsRecentToken reports, without a query, whether token is valid or expired less than a week ago.
+func (s *Sessions) IsRecentToken(token string) bool {
+	const leeway = 7 * 24 * time.Hour
+	_, isValid := s.parseSessionID(token, leeway)
+	return isValid
+}
+
+// parseSessionID verifies the signature and expiry of token. The session may still have ended.
+func (s *Sessions) parseSessionID(token string, leeway time.Duration) (sessionID string, isValid bool) {
 	var claims jwt.RegisteredClaims
 	_, err := jwt.ParseWithClaims(token, &claims, func(*jwt.Token) (any, error) { return s.secret, nil },
 		jwt.WithValidMethods([]string{jwt.SigningMethodHS256.Name}), jwt.WithExpirationRequired(),
-		jwt.WithIssuer(tokenIssuer), jwt.WithAudience(tokenAudience))
+		jwt.WithIssuer(tokenIssuer), jwt.WithAudience(tokenAudience), jwt.WithLeeway(leeway))
 	if err != nil {
 		return "", false
 	}
@@ -66,7 +73,7 @@ func (s *Sessions) ParseSessionID(token string) (sessionID string, isValid bool)
 
 // FindEditor returns ErrNotFound unless token belongs to a session that has not ended.
 func (s *Sessions) FindEditor(ctx context.Context, token string) (Editor, error) {
-	sessionID, isValid := s.ParseSessionID(token)
+	sessionID, isValid := s.parseSessionID(token, 0)
 	if !isValid {
 		return Editor{}, ErrNotFound
 	}
@@ -75,7 +82,7 @@ func (s *Sessions) FindEditor(ctx context.Context, token string) (Editor, error)
 
 // End revokes the session of token. An invalid token is not an error.
 func (s *Sessions) End(ctx context.Context, token string) error {
-	sessionID, _ := s.ParseSessionID(token)
+	sessionID, _ := s.parseSessionID(token, 0)
 	if err := s.store.db.WithContext(ctx).Exec("DELETE FROM editor_sessions WHERE id = ?", sessionID).Error; err != nil {
 		return fmt.Errorf("delete session: %w", err)
 	}

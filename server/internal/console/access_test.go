@@ -18,7 +18,7 @@ type route struct{ method, pattern, path string }
 // listProtectedRoutes reads the app's route table, so a new route is tested without being listed
 // here. Each path names rows that exist in Monsey.
 func (f *fixture) listProtectedRoutes(isIncluded func(pattern string) bool) []route {
-	f.db.Exec("INSERT INTO notices (id, community_id, kind, title) VALUES ('notice-1', 'monsey', 'event', 'Drive')")
+	f.db.AddNotice("monsey", "notice-1")
 	fillParameters := strings.NewReplacer(
 		":communityID", "monsey", ":listingID", "monsey-1", ":noticeID", "notice-1", ":editorID", "monsey",
 		":uploadID", path.Base(f.signInAs("monsey").upload("name,phone\nDovid,8455550101")))

@@ -86,16 +86,18 @@ func TestAMailedResetLinkEndsExistingSignIns(t *testing.T) {
 
 func TestAResetRequestDoesNotRevealWhetherAnAddressHasAnAccount(t *testing.T) {
 	f := newFixture(t)
-	f.startReplica(&recordingMailer{})
+	for _, queueErr := range []error{nil, errors.New("connection refused")} {
+		f.startReplica(&recordingMailer{err: queueErr})
 
-	known := f.openBrowser().post("/console/forgot-password", "email", "monsey@example.org")
-	unknown := f.openBrowser().post("/console/forgot-password", "email", "nobody@example.org")
+		known := f.openBrowser().post("/console/forgot-password", "email", "monsey@example.org")
+		unknown := f.openBrowser().post("/console/forgot-password", "email", "nobody@example.org")
 
-	assert.Equal(t, known.getLocation(), unknown.getLocation())
-	assert.Equal(t, known.cookies, unknown.cookies)
+		assert.Equal(t, known.getLocation(), unknown.getLocation())
+		assert.Equal(t, known.cookies, unknown.cookies)
+	}
 }
 
-func TestDisablingAnEditorEndsTheirSignInsForGood(t *testing.T) {
+func TestDisablingAnEditorEndsTheirSignInsPermanently(t *testing.T) {
 	f := newFixture(t)
 	editor, administrator := f.signInAs("monsey"), f.signInAs("admin")
 

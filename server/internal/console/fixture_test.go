@@ -30,6 +30,7 @@ const (
 	origin      = "https://directory.example.org"
 	monseyPath  = "/console/communities/monsey"
 	password    = "correct horse battery"
+	jwtSecret   = "a test secret of at least 32 bytes"
 	newPassword = "another long password"
 )
 
@@ -78,7 +79,7 @@ func (f *fixture) addEditor(editor account.Editor) {
 // startReplica sends all later requests to a new server on the same database.
 func (f *fixture) startReplica(mailer console.Mailer) {
 	logger := slog.New(slog.NewTextHandler(f.t.Output(), &slog.HandlerOptions{Level: slog.LevelError}))
-	handlers, err := console.New(console.Config{JWTSecret: strings.Repeat("s", 32), PublicURL: origin}, f.db.GORM, mailer, logger)
+	handlers, err := console.New(console.Config{JWTSecret: jwtSecret, PublicURL: origin}, f.db.GORM, mailer, logger)
 	require.NoError(f.t, err)
 	f.app = httpserver.NewApp(logger, nil)
 	handlers.Register(f.app)

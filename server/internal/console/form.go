@@ -2,6 +2,7 @@ package console
 
 import (
 	"fmt"
+	"maps"
 	"net/url"
 	"slices"
 	"strings"
@@ -79,14 +80,15 @@ func (f *form) limitLength(name, text string, maxLength int) {
 	}
 }
 
-// addProblems records the errors among problems, and returns the first warning, if any.
-func (f *form) addProblems(problems []listing.Problem) (warning string) {
+// addProblems records the first error of each field, and returns the first warning of each.
+func (f *form) addProblems(problems []listing.Problem) (warnings []string) {
+	warningByField := map[listing.Field]string{}
 	for _, problem := range slices.Backward(problems) {
 		if problem.IsWarning {
-			warning = problem.Message
+			warningByField[problem.Field] = problem.Message
 		} else {
 			f.Errors[string(problem.Field)] = problem.Message
 		}
 	}
-	return warning
+	return slices.Sorted(maps.Values(warningByField))
 }

@@ -3,6 +3,7 @@ package console
 import (
 	"errors"
 	"fmt"
+	"strings"
 
 	"github.com/gofiber/fiber/v2"
 
@@ -75,7 +76,7 @@ func (h *Console) updateListing(c *fiber.Ctx) error {
 func (h *Console) saveListing(c *fiber.Ctx, stored *listing.Listing) error {
 	community, input := getCommunity(c), readForm(c)
 	draft, problems := listing.Parse(readListingValues(input), community.CountryCode)
-	warning := input.addProblems(problems)
+	warnings := input.addProblems(problems)
 	if input.HasErrors() {
 		return h.render(c, "listing", fiber.Map{"Form": input, "Listing": stored})
 	}
@@ -97,7 +98,7 @@ func (h *Console) saveListing(c *fiber.Ctx, stored *listing.Listing) error {
 		return err
 	default:
 		return h.redirectWithMessage(c, community.Path+"/listings/"+draft.ID,
-			"The listing is saved. Publish to send it to phones. "+warning)
+			"The listing is saved. Publish to send it to phones. "+strings.Join(warnings, " "))
 	}
 	return h.render(c, "listing", fiber.Map{"Form": input, "Listing": stored})
 }

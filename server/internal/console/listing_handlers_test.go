@@ -57,6 +57,17 @@ func TestAnInvalidListingKeepsTheTypedText(t *testing.T) {
 	assert.Contains(t, page.body, `class="field-error" id="mobile-note"`)
 }
 
+func TestSavingAListingReportsEachFieldThatLostText(t *testing.T) {
+	editor := newFixture(t).signInAs("monsey")
+
+	saved := editor.post(monseyPath+"/listings/new",
+		"name", "Dovid Rosen", "phone", "845-555-0101 evenings", "email", "a@example.org, b@example.org")
+
+	page := editor.get(saved.getLocation())
+	assert.Contains(t, page.body, "Its words are left out.")
+	assert.Contains(t, page.body, "Only the first is kept.")
+}
+
 func TestAnExternalIDCannotBeUsedTwice(t *testing.T) {
 	f := newFixture(t)
 	f.db.Exec("UPDATE listings SET external_id = '7' WHERE id = 'monsey-1'")

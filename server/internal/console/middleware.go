@@ -24,12 +24,13 @@ const (
 	contentSecurityPolicy = "default-src 'self'; base-uri 'none'; form-action 'self'; frame-ancestors 'none'"
 )
 
-// chooseRequestLimits runs before the body is read. Only a signed-in editor may send a large one.
+// chooseRequestLimits runs before the body is read. Only an editor may send a large one. That
+// includes one whose session has expired, because a refused body gets no page that says so.
 func (h *Console) chooseRequestLimits(header *fasthttp.RequestHeader) fasthttp.RequestConfig {
 	if !header.IsPost() || !bytes.HasPrefix(header.RequestURI(), []byte(rootPath+"/")) {
 		return fasthttp.RequestConfig{}
 	}
-	if _, isSignedIn := h.sessions.ParseSessionID(string(header.Cookie(sessionCookieName))); !isSignedIn {
+	if !h.sessions.IsRecentToken(string(header.Cookie(sessionCookieName))) {
 		return fasthttp.RequestConfig{MaxRequestBodySize: maxFormBytes}
 	}
 	return fasthttp.RequestConfig{MaxRequestBodySize: sheet.MaxFileBytes + maxFormBytes, ReadTimeout: uploadReadTimeout}

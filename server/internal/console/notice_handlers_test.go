@@ -40,16 +40,22 @@ func TestEditingANoticeKeepsATimeThatWasNotChanged(t *testing.T) {
 	assert.Equal(t, "Blood drive", f.queryText("SELECT title FROM notices WHERE published_at = '2026-11-01 06:30:15Z'"))
 }
 
-func TestAWithdrawnNoticeIsNotVisibleUntilItIsRestored(t *testing.T) {
+func TestAWithdrawnNoticeIsNotVisible(t *testing.T) {
 	f := newFixture(t)
-	editor := f.signInAs("monsey")
-	editor.postNotice("new")
-	statusPath := monseyPath + "/notices/" + f.queryText("SELECT id FROM notices") + "/status"
+	f.db.AddNotice("monsey", "drive")
 
-	editor.post(statusPath, "status", "withdrawn")
+	f.signInAs("monsey").post(monseyPath+"/notices/drive/status", "status", "withdrawn")
+
 	assert.Equal(t, "0", f.queryText(visibleNoticeCountQuery))
+}
 
-	editor.post(statusPath, "status", "restored")
+func TestARestoredNoticeIsVisible(t *testing.T) {
+	f := newFixture(t)
+	f.db.AddNotice("monsey", "drive")
+	f.db.Exec("UPDATE notices SET withdrawn_at = now()")
+
+	f.signInAs("monsey").post(monseyPath+"/notices/drive/status", "status", "restored")
+
 	assert.Equal(t, "1", f.queryText(visibleNoticeCountQuery))
 }
 

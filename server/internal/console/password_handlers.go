@@ -31,9 +31,10 @@ func (h *Console) requestPasswordReset(c *fiber.Ctx) error {
 		return err
 	}
 	if err := h.mailPasswordLink(c, input.Get("email")); err != nil && !errors.Is(err, account.ErrNotFound) {
-		return err
+		h.logger.ErrorContext(c.UserContext(), "password reset failed", "error", err)
 	}
-	return h.redirectWithMessage(c, rootPath+"/sign-in", "If that address has an account, a link is on its way to it.")
+	return h.redirectWithMessage(c, rootPath+"/sign-in",
+		"If that address has an account, a link is on its way to it. If none arrives, ask your administrator.")
 }
 
 func (h *Console) mailPasswordLink(c *fiber.Ctx, email string) error {

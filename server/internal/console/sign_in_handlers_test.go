@@ -3,7 +3,9 @@ package console_test
 import (
 	"net/http"
 	"net/url"
+	"strings"
 	"testing"
+	"time"
 
 	"github.com/golang-jwt/jwt/v5"
 	"github.com/stretchr/testify/assert"
@@ -88,6 +90,20 @@ func TestATokenSignedWithAnotherSecretIsRefused(t *testing.T) {
 
 	require.NoError(t, err)
 	assert.False(t, f.openBrowserWithCookie(cookie).isSignedIn())
+}
+
+func TestALargeUploadAfterTheSessionExpiredLeadsToSignIn(t *testing.T) {
+	f := newFixture(t)
+	cookie, claims := f.openBrowser().signIn("monsey", password).cookies[0], jwt.MapClaims{}
+	token, _, err := jwt.NewParser().ParseUnverified(cookie.Value, claims)
+	require.NoError(t, err)
+	claims["exp"] = time.Now().Add(-time.Hour).Unix()
+	cookie.Value, err = token.SignedString([]byte(jwtSecret))
+	require.NoError(t, err)
+
+	location := f.openBrowserWithCookie(cookie).upload(strings.Repeat(" ", 2<<20))
+
+	assert.Equal(t, "/console/sign-in?expired", location)
 }
 
 func TestSignOutRevokesACopyOfTheCookie(t *testing.T) {

@@ -29,15 +29,15 @@ func (h *header) readValues(row record, countryCode string) (listing.Values, []l
 	}
 	problems := checkConvertedCells(values)
 	values[listing.FieldStreet] = assembleStreet(values, countryCode)
-	if doubt := h.chooseName(values); doubt != "" {
-		message := doubt + " It is listed as " + listing.Quote(values[listing.FieldName]) + "."
+	if warning := h.chooseName(values); warning != "" {
+		message := warning + " It is listed as " + listing.Quote(values[listing.FieldName]) + "."
 		problems = append(problems, listing.Problem{Field: listing.FieldName, Message: message, IsWarning: true})
 	}
 	return values, problems
 }
 
 // chooseName sets the name in values. It returns why the editor should check it, or "".
-func (h *header) chooseName(values listing.Values) (doubt string) {
+func (h *header) chooseName(values listing.Values) (warning string) {
 	personName, companyName := h.assemblePersonName(values), values[fieldCompany]
 	isNameEmpty := h.hasColumn(listing.FieldName) && values[listing.FieldName]+values[fieldFirstName]+companyName == ""
 	values[listing.FieldName] = cmp.Or(personName, values[listing.FieldHebrewName])
