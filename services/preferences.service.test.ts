@@ -65,3 +65,15 @@ test('restores the saved value when saving fails', async () => {
 
   expect(preferences.store.getState().wifiOnly).toBe(false);
 });
+
+test('keeps a change that was queued behind one that fails', async () => {
+  const { preferences, keyValueStorage } = await loadService();
+  jest.spyOn(keyValueStorage, 'setItem').mockRejectedValueOnce(new Error('disk is full'));
+
+  await Promise.allSettled([
+    preferences.updatePreferences({ wifiOnly: true }),
+    preferences.updatePreferences({ notifyEvents: false }),
+  ]);
+
+  expect(preferences.store.getState()).toMatchObject({ wifiOnly: false, notifyEvents: false });
+});

@@ -25,7 +25,7 @@ export interface PreferencesService {
   store: StoreApi<Preferences>;
   /** Reads the storage once. Never rejects: a value that cannot be read keeps its default. */
   loadPreferences(): Promise<void>;
-  /** Applies `changes` at once. If they cannot be saved, restores the saved values and rejects. */
+  /** Applies `changes` at once. If they cannot be saved, reverts them and rejects. */
   updatePreferences(changes: Partial<Preferences>): Promise<void>;
 }
 
@@ -49,6 +49,8 @@ export function createPreferencesService({
   let savedPreferences: Preferences = { ...DEFAULT_PREFERENCES, language: locale.getLanguage() };
   const store = createStore<Preferences>(() => savedPreferences);
   const enqueueSave = createSerialQueue();
+  /** One entry for each queued save, oldest first. */
+  const unsavedChanges: Partial<Preferences>[] = [];
   let loadPromise: Promise<void> | undefined;
 
   async function applyLanguage(): Promise<void> {
@@ -68,20 +70,25 @@ export function createPreferencesService({
     await applyLanguage();
   }
 
-  async function savePreferences(): Promise<void> {
-    const preferences = store.getState();
+  function publishPreferences(): void {
+    store.setState(Object.assign({}, savedPreferences, ...unsavedChanges));
+  }
+
+  async function saveChanges(changes: Partial<Preferences>): Promise<void> {
+    const preferences = { ...savedPreferences, ...changes };
     try {
       await keyValueStorage.setItem(PREFERENCES_KEY, JSON.stringify(preferences));
       savedPreferences = preferences;
-    } catch (error) {
-      store.setState(savedPreferences);
-      throw error;
+    } finally {
+      unsavedChanges.shift();
+      publishPreferences();
     }
   }
 
   async function updatePreferences(changes: Partial<Preferences>): Promise<void> {
-    store.setState(changes);
-    await enqueueSave(savePreferences);
+    unsavedChanges.push(changes);
+    publishPreferences();
+    await enqueueSave(() => saveChanges(changes));
     if (changes.language) await applyLanguage();
   }
 
