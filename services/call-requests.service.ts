@@ -25,13 +25,18 @@ export function createCallRequestsService({
   regions,
 }: CallRequestsServiceOptions): CallRequestsService {
   function createRequest(number: string, listing?: Listing): CallRequest {
-    const dialString = getSavedDialString(number, regions.store.getState().deviceRegions);
+    const { deviceRegions } = regions.store.getState();
+    const dialString = getSavedDialString(number, deviceRegions);
     const phone = listing?.phones.find((candidate) => getListingDialString(candidate) === number);
     if (!listing || !phone) return { dialString, callee: null };
 
     const community = directory.store
       .getState()
       .communities.find(({ id }) => id === listing.communityId);
+    // In another country the same short code reaches someone else.
+    if (phone.shortCode && community?.countryCode !== deviceRegions[0]) {
+      return { dialString, callee: null };
+    }
     const { language } = preferences.store.getState();
     return { dialString, callee: toCallerIdentity({ listing, phone }, community, language) };
   }
