@@ -5,6 +5,7 @@ import { buildContact } from '@/dev/stand-ins/fake-address-book';
 import { pressControl } from '@/dev/testing/press-control';
 import { renderApp } from '@/dev/testing/render-app';
 import { searchFor } from '@/dev/testing/search-actions';
+import { createListings } from '@/dev/testing/test-directory';
 
 const preferences = { communities: ['monsey', 'lakewood', 'antwerp'] };
 
@@ -51,6 +52,21 @@ describe('idle', () => {
     fireEvent.press(screen.getAllByText('Health').at(-1));
 
     expect(await screen.findByRole('checkbox', { name: 'Health' })).toBeChecked();
+  });
+
+  test('a list of hundreds of types does not mount its last rows at once', async () => {
+    const listings = createListings('Type', 300).map((listing) => ({
+      ...listing,
+      kind: 'business',
+      businessType: listing.id,
+    }));
+    await renderApp({ prepare: ({ backend }) => backend.publishVersion('monsey', listings) });
+    await searchFor('');
+
+    await pressControl('All types');
+
+    expect(await screen.findByRole('button', { name: /Type 0015/ })).toBeOnTheScreen();
+    expect(screen.queryByText('Type 0299')).toBeNull();
   });
 
   test('returns when the field is cleared', async () => {

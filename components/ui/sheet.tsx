@@ -1,6 +1,5 @@
 import BottomSheet, {
   BottomSheetBackdrop,
-  BottomSheetScrollView,
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
@@ -15,9 +14,9 @@ import { DURATIONS_MS, EASING, RADII, SCRIM, SPACING } from '@/config/theme';
 import { useIsRootInFront } from '@/hooks/use-is-root-in-front';
 import { useTheme } from '@/hooks/use-theme';
 
-import { AppText } from './app-text';
 import { DirectionView } from './direction-view';
-import { Gutter, IsPaddedContext } from './gutter';
+import { IsPaddedContext } from './gutter';
+import { SheetContent, type SheetContentProps } from './sheet-content';
 import { ThemeProvider } from './theme-provider';
 import { useSheetPresentation } from './use-sheet-presentation';
 
@@ -34,13 +33,10 @@ export interface SheetScreen {
 /** The screen that a sheet belongs to. Leaving that screen closes the sheet. */
 export const SheetScreenContext = createContext<SheetScreen | null>(null);
 
-export interface SheetProps {
+export interface SheetProps extends SheetContentProps {
   isOpen: boolean;
   /** Called on Back, on a tap outside and on a swipe down. It must set `isOpen` to false. */
   onClose(): void;
-  title?: string;
-  message?: string;
-  children?: ReactNode;
 }
 
 // The library's backdrop, background and handle take the focus but ignore keys, and speak English.
@@ -77,7 +73,7 @@ function Handle(): ReactNode {
   return <View style={[styles.handle, { backgroundColor: useTheme().colors.outline }]} />;
 }
 
-function SheetPanel({ isOpen, onClose, title, message, children }: SheetProps): ReactNode {
+function SheetPanel({ isOpen, onClose, ...contentProps }: SheetProps): ReactNode {
   const insets = useSafeAreaInsets();
   const sheetRef = useRef<BottomSheet>(null);
 
@@ -100,21 +96,7 @@ function SheetPanel({ isOpen, onClose, title, message, children }: SheetProps): 
       handleComponent={Handle}
       onClose={isOpen ? onClose : undefined}
     >
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <Gutter style={{ paddingBottom: insets.bottom + SPACING.lg, paddingTop: SPACING.sm }}>
-          {!!title && (
-            <AppText role="heading" variant="heading" style={styles.title}>
-              {title}
-            </AppText>
-          )}
-          {!!message && (
-            <AppText color="textSecondary" style={styles.message}>
-              {message}
-            </AppText>
-          )}
-          {children}
-        </Gutter>
-      </BottomSheetScrollView>
+      <SheetContent {...contentProps} />
     </BottomSheet>
   );
 }
@@ -182,6 +164,4 @@ const styles = StyleSheet.create({
     marginVertical: SPACING.md,
     borderRadius: RADII.pill,
   },
-  title: { marginBottom: SPACING.sm },
-  message: { marginBottom: SPACING.lg },
 });
