@@ -5,6 +5,9 @@ const shared = {
 
 module.exports = {
   testTimeout: 120_000,
+  // Each screen test file leaves about 100 MB of garbage. Freeing a larger heap than this can take
+  // longer than the 500 ms that jest gives a worker to exit.
+  workerIdleMemoryLimit: '400MB',
   projects: [
     {
       ...shared,
