@@ -1,5 +1,5 @@
 import { createNodeSqlite } from '@/dev/stand-ins/node-sqlite';
-import { createDataDirectory } from '@/dev/testing/test-directory';
+import { createDataDirectory } from '@/dev/testing/data-directory';
 
 import { createDatabase } from './create-database';
 

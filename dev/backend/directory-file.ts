@@ -13,7 +13,7 @@ export interface PublishedDirectory {
 /** Encodes `directory` as the server does. A `fault` that is not a FileFault changes nothing. */
 export function encodeDirectoryFile(
   { community, listings }: PublishedDirectory,
-  fault: string | null,
+  fault: string | null = null,
 ): Uint8Array<ArrayBuffer> {
   const header: Schemas['DirectoryHeader'] = {
     formatVersion: fault === 'unknownFormat' ? 2 : 1,

@@ -2,7 +2,8 @@ import { spawnSync } from 'node:child_process';
 import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { createDataDirectory, createListing, encodeListings } from '@/dev/testing/test-directory';
+import { createDataDirectory } from '@/dev/testing/data-directory';
+import { createListing, encodeListings } from '@/dev/testing/test-directory';
 
 const CASES = [
   [

@@ -1,7 +1,3 @@
-import { mkdtempSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
-
 import { simulateNetwork } from '@/dev/backend/simulate-network';
 import { createFakeBackend, type FakeBackend } from '@/dev/fakeBackend';
 import { SEED_COMMUNITIES } from '@/dev/seed/communities';
@@ -13,6 +9,8 @@ import { createServices, type Services } from '@/services/create-services';
 import { PREFERENCES_KEY } from '@/services/preferences.service';
 import type { Dependencies } from '@/types/dependencies.types';
 import type { Preferences } from '@/types/preferences.types';
+
+import { createDataDirectory } from './data-directory';
 
 export interface TestApp {
   phone: FakePhone;
@@ -28,9 +26,6 @@ export interface TestAppOptions {
   preferences?: Partial<Preferences>;
   dependencies?: Partial<Dependencies>;
 }
-
-const temporaryDirectory = mkdtempSync(join(tmpdir(), 'kol-kehila-'));
-afterAll(() => rmSync(temporaryDirectory, { recursive: true, force: true }));
 
 function publishFeaturedListings(backend: FakeBackend): void {
   for (const { id, name, hebrewName, region, countryCode, lat, lng } of SEED_COMMUNITIES) {
@@ -60,7 +55,7 @@ export async function createTestApp({
     ...(!isFreshInstall && { isOnboardingComplete: true, communities: ['monsey'] }),
     ...preferences,
   };
-  const databaseDirectory = mkdtempSync(join(temporaryDirectory, 'databases-'));
+  const databaseDirectory = createDataDirectory();
   const services = createServices({
     ...phone,
     backend,

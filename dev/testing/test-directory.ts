@@ -1,5 +1,3 @@
-import { mkdtempSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
 import { encodeDirectoryFile } from '@/dev/backend/directory-file';
@@ -8,6 +6,8 @@ import { observeSqlite, type SqliteObserver } from '@/dev/directory/observe-sqli
 import { createNodeSqlite } from '@/dev/stand-ins/node-sqlite';
 import type { InstallOptions } from '@/services/directory/import-directory';
 import type { Community, PublishedListing, SearchRequest } from '@/types/directory.types';
+
+import { createDataDirectory } from './data-directory';
 
 export interface TestDirectory extends NodeDirectory {
   databasePath: string;
@@ -23,13 +23,6 @@ export interface TestDirectory extends NodeDirectory {
 }
 
 type ListingFields = Partial<PublishedListing> & { id: string; numbers?: string[] };
-
-const rootDirectory = mkdtempSync(join(tmpdir(), 'kol-kehila-directory-'));
-afterAll(() => rmSync(rootDirectory, { recursive: true, force: true }));
-
-export function createDataDirectory(): string {
-  return mkdtempSync(join(rootDirectory, 'data-'));
-}
 
 /** The name defaults to the id. Each of `numbers` is in E.164 form, or is a short code. */
 export function createListing({
@@ -79,7 +72,7 @@ export function encodeListings(
   listings: PublishedListing[],
   community?: Partial<Community>,
 ): Uint8Array {
-  return encodeDirectoryFile({ community: createCommunity(community), listings }, null);
+  return encodeDirectoryFile({ community: createCommunity(community), listings });
 }
 
 /** The real directory services on real SQLite. Reusing `dataDirectory` restarts the app. */

@@ -1,5 +1,3 @@
-import { cpSync, mkdtempSync } from 'node:fs';
-
 import type { StoreApi } from 'zustand/vanilla';
 
 import { FEATURED_LISTINGS } from '@/dev/seed/featured-listings';
@@ -9,6 +7,7 @@ import type { Dependencies } from '@/types/dependencies.types';
 import type { CommunityStatus } from '@/types/updates.types';
 import { getCommunityStatus } from '@/utils/community/community-status';
 
+import { copyDataDirectory } from './data-directory';
 import { createTestApp, type TestApp, type TestAppOptions } from './test-app';
 
 const { dovidRosenfeld, adlerFamily, leahFeldheim } = FEATURED_LISTINGS;
@@ -76,16 +75,12 @@ export async function createInstalledApp(options?: TestAppOptions): Promise<Test
   return app;
 }
 
-/**
- * Returns a new process on the same phone. It gets a copy of the database files as they are at
- * this instant, which is what a killed process leaves behind.
- */
+/** Returns a new process on the same phone, as if the one of `app` were killed now. */
 export function relaunchApp(
   app: TestApp,
   changeDependencies: (dependencies: Dependencies) => Dependencies = (dependencies) => dependencies,
 ): TestApp {
-  const databaseDirectory = mkdtempSync(`${app.databaseDirectory}-`);
-  cpSync(app.databaseDirectory, databaseDirectory, { recursive: true });
+  const databaseDirectory = copyDataDirectory(app.databaseDirectory);
   const dependencies = {
     ...app.services.device,
     ...app.phone,

@@ -1,8 +1,8 @@
 import { existsSync, statSync } from 'node:fs';
 
+import { createDataDirectory } from '@/dev/testing/data-directory';
 import {
   createCommunity,
-  createDataDirectory,
   createListing,
   createListings,
   createTestDirectory,
@@ -32,16 +32,28 @@ test('restores the catalog and the subscriptions after a restart', async () => {
   expect(restarted.store.getState()).toMatchObject({ isLoaded: true, communities, subscriptions });
 });
 
-test('keeps an installed community that the catalog no longer lists, until it is removed', async () => {
-  const { directory, installListings } = createTestDirectory();
-  await directory.saveCommunities([createCommunity(), createCommunity({ id: 'antwerp' })]);
-  await installListings([createListing({ id: 'Adler' })]);
+describe('an installed community that the catalog no longer lists', () => {
+  async function unpublishMonsey() {
+    const { directory, installListings } = createTestDirectory();
+    await directory.saveCommunities([createCommunity(), createCommunity({ id: 'antwerp' })]);
+    await installListings([createListing({ id: 'Adler' })]);
+    await directory.saveCommunities([createCommunity({ id: 'zurich' })]);
+    return directory;
+  }
 
-  await directory.saveCommunities([createCommunity({ id: 'zurich' })]);
-  expect(getCommunityIds(directory)).toEqual(['zurich', 'monsey']);
+  test('stays after the listed ones', async () => {
+    const directory = await unpublishMonsey();
 
-  await directory.removeCommunity('monsey');
-  expect(getCommunityIds(directory)).toEqual(['zurich']);
+    expect(getCommunityIds(directory)).toEqual(['zurich', 'monsey']);
+  });
+
+  test('leaves the list when it is removed', async () => {
+    const directory = await unpublishMonsey();
+
+    await directory.removeCommunity('monsey');
+
+    expect(getCommunityIds(directory)).toEqual(['zurich']);
+  });
 });
 
 describe('installCommunity', () => {
