@@ -10,6 +10,7 @@ import {
   getDatabaseName,
   hasDatabase,
 } from './local/postgres';
+import { runCommand } from './local/run-command';
 import { buildServer, prepareDatabase, startServer } from './local/server';
 
 const API_PORT = Number(process.env.API_PORT || 8080);
@@ -59,7 +60,4 @@ async function startDevelopment(): Promise<void> {
   }
 }
 
-startDevelopment().catch((error: Error) => {
-  console.error(error.message);
-  process.exitCode = 1;
-});
+runCommand(startDevelopment);

@@ -2,8 +2,8 @@ import { createInterface } from 'node:readline';
 
 import { installInputDirectory } from '@/dev/directory/input-directory';
 import { createNodeDirectory } from '@/dev/directory/node-directory';
-import { runCommand } from '@/dev/directory/run-command';
-import { createProcessDirectory } from '@/dev/directory/temporary-directory';
+import { createProcessDirectory } from '@/dev/local/process-directory';
+import { runCommand } from '@/dev/local/run-command';
 
 import { answerLine } from './answer-request';
 

@@ -29,6 +29,7 @@ const UNITED_STATES = {
   timeZone: 'America/New_York',
   streets: ENGLISH_STREETS,
 };
+const CANADA = { region: 'North America', countryCode: 'CA', timeZone: 'America/Toronto' };
 const UNITED_KINGDOM = {
   region: 'Europe',
   countryCode: 'GB',
@@ -169,12 +170,10 @@ export const SEED_COMMUNITIES: readonly SeedCommunity[] = [
     ...createNorthAmericanRanges(`323 310 213 ${OVERFLOW_AREA_CODES}`),
   },
   {
+    ...CANADA,
     id: 'montreal',
     name: 'Montreal',
     hebrewName: 'מונטריאול',
-    region: 'North America',
-    countryCode: 'CA',
-    timeZone: 'America/Toronto',
     lat: 45.521,
     lng: -73.609,
     city: 'Montréal',
@@ -184,12 +183,10 @@ export const SEED_COMMUNITIES: readonly SeedCommunity[] = [
     ...createNorthAmericanRanges('514 438 450 579 819'),
   },
   {
+    ...CANADA,
     id: 'toronto',
     name: 'Toronto',
     hebrewName: 'טורונטו',
-    region: 'North America',
-    countryCode: 'CA',
-    timeZone: 'America/Toronto',
     lat: 43.722,
     lng: -79.431,
     city: 'Toronto',

@@ -4,6 +4,7 @@ import type { Random } from './random';
 import type { SeedCommunity, SeedListing } from './seed.types';
 import { ISRAELI_STREETS } from './streets';
 
+type Coordinates = Pick<SeedCommunity, 'lat' | 'lng'>;
 type AddressFields = Pick<SeedListing, 'street' | 'city' | 'postal' | 'lat' | 'lng'>;
 type IdentityFields = Omit<SeedListing, keyof AddressFields | 'id' | 'communityId' | 'phones'>;
 
@@ -47,6 +48,12 @@ export function createBusinessFields(random: Random, isHebrew: boolean): Identit
   };
 }
 
+export function createCoordinates(random: Random, center: Coordinates): Coordinates {
+  const addOffset = (degrees: number): number =>
+    Number((degrees + (random.getFloat() - 0.5) * COORDINATE_SPREAD_DEGREES).toFixed(5));
+  return { lat: addOffset(center.lat), lng: addOffset(center.lng) };
+}
+
 export function createAddressFields(
   random: Random,
   community: SeedCommunity,
@@ -56,17 +63,12 @@ export function createAddressFields(
     ? random.pickItem(ISRAELI_STREETS)[1]
     : random.pickItem(community.streets);
   const houseNumber = random.getInteger(1, 140);
-  const offsetCoordinate = (degrees: number): number =>
-    Number((degrees + (random.getFloat() - 0.5) * COORDINATE_SPREAD_DEGREES).toFixed(5));
   return {
     street: HOUSE_NUMBER_LAST_COUNTRY_CODES.includes(community.countryCode)
       ? `${streetName} ${houseNumber}`
       : `${houseNumber} ${streetName}`,
     city: isHebrew ? community.hebrewName : community.city,
     postal: community.postal,
-    ...(random.getBoolean(0.5) && {
-      lat: offsetCoordinate(community.lat),
-      lng: offsetCoordinate(community.lng),
-    }),
+    ...(random.getBoolean(0.5) && createCoordinates(random, community)),
   };
 }

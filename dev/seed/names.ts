@@ -1,28 +1,44 @@
 import type { BilingualText } from './seed.types';
 
-/** Parses whitespace-separated `latin:hebrew` pairs. */
-function parseNames(text: string): BilingualText[] {
-  return Array.from(text.matchAll(/(\S+):(\S+)/g), ([, latin = '', hebrew = '']) => [
-    latin,
-    hebrew,
-  ]);
+export type Script = 'latin' | 'hebrew';
+
+/** The spellings of one name, the most common first. */
+type NameSpellings = Record<Script, string[]>;
+
+/** Parses whitespace-separated `latin:hebrew` entries, in which `/` separates spellings. */
+export function parseNames(text: string): NameSpellings[] {
+  return Array.from(text.matchAll(/(\S+):(\S+)/g), ([, latin = '', hebrew = '']) => ({
+    latin: latin.split('/'),
+    hebrew: hebrew.split('/'),
+  }));
 }
 
-export const MALE_NAMES = parseNames(`
-  Aharon:אהרן Akiva:עקיבא Aryeh:אריה Asher:אשר Avrohom:אברהם Binyomin:בנימין Boruch:ברוך
-  Chaim:חיים Dov:דב Dovid:דוד Efraim:אפרים Eliezer:אליעזר Eliyahu:אליהו Gershon:גרשון
-  Hershel:הערשל Levi:לוי Meir:מאיר Menachem:מנחם Mordechai:מרדכי Moshe:משה Nachman:נחמן
-  Naftali:נפתלי Nosson:נתן Pinchas:פנחס Refoel:רפאל Reuven:ראובן Shimon:שמעון Shlomo:שלמה
-  Shmuel:שמואל Sholom:שלום Simcha:שמחה Tzvi:צבי Yaakov:יעקב Yechiel:יחיאל Yehoshua:יהושע
-  Yehuda:יהודה Yisroel:ישראל Yitzchok:יצחק Yoel:יואל Yosef:יוסף Zalman:זלמן Zev:זאב
+function getCommonSpelling({ latin, hebrew }: NameSpellings): BilingualText {
+  return [latin[0] ?? '', hebrew[0] ?? ''];
+}
+
+/** The most common name first. */
+export const MALE_NAME_SPELLINGS = parseNames(`
+  Moshe/Moishe/Moïse:משה/מֹשֶׁה Yosef/Joseph:יוסף/יוֹסֵף Avrohom/Avraham/Abraham:אברהם/אַבְרָהָם
+  Yaakov/Jacob/Ya'akov:יעקב Chaim/Haïm:חיים/חַיִּים Dovid/David:דוד/דָּוִד Yitzchok/Isaac:יצחק
+  Shmuel/Samuel:שמואל Menachem/Mendel:מנחם Shlomo/Solomon:שלמה Mordechai:מרדכי Yisroel/Israël:ישראל
+  Aharon/Aron:אהרן Eliezer:אליעזר Meir/Meyer:מאיר Tzvi/Zvi:צבי Yehuda:יהודה Shimon:שמעון
+  Boruch/Baruch:ברוך Pinchas:פנחס Naftali:נפתלי Yoel/Joël:יואל Zev:זאב Efraim/Ephraim:אפרים
+  Reuven:ראובן Binyomin/Benjamin:בנימין Asher/Usher:אשר Akiva:עקיבא Aryeh:אריה Dov:דב Gershon:גרשון
+  Eliyahu:אליהו Hershel:הערשל Levi:לוי Nachman:נחמן Nosson:נתן Refoel:רפאל Sholom:שלום Simcha:שמחה
+  Yechiel:יחיאל Yehoshua:יהושע Zalman:זלמן
 `);
 
-export const FEMALE_NAMES = parseNames(`
-  Baila:ביילא Batsheva:בת־שבע Bracha:ברכה Chana:חנה Chaya:חיה Devorah:דבורה Dina:דינה
-  Esther:אסתר Faigy:פייגי Gitty:גיטי Hadassah:הדסה Hindy:הינדי Leah:לאה Malka:מלכה Miriam:מרים
-  Naomi:נעמי Nechama:נחמה Pessy:פסי Rivka:רבקה Rochel:רחל Sarah:שרה Shifra:שפרה Shoshana:שושנה
-  Tova:טובה Tzipora:ציפורה Yehudis:יהודית
+/** The most common name first. */
+export const FEMALE_NAME_SPELLINGS = parseNames(`
+  Sarah/Sury:שרה/שָׂרָה Rivka/Rivky:רבקה Rochel/Rachel:רחל/רָחֵל Leah/Léa:לאה Chana/Hannah:חנה
+  Miriam:מרים Esther/Esty:אסתר Chaya:חיה Malka:מלכה Devorah:דבורה Faigy:פייגא Gitty:גיטל Bracha:ברכה
+  Nechama:נחמה Tova:טובה Yehudis:יהודית Shoshana:שושנה Naomi/Noémie:נעמי Baila:ביילא Batsheva:בת־שבע
+  Dina:דינה Hadassah:הדסה Hindy:הינדי Pessy:פסי Shifra:שפרה Tzipora:ציפורה
 `);
+
+export const MALE_NAMES = MALE_NAME_SPELLINGS.map(getCommonSpelling);
+export const FEMALE_NAMES = FEMALE_NAME_SPELLINGS.map(getCommonSpelling);
 
 /** Excludes the surnames of featured listings, so that a search for one of those has one result. */
 export const SURNAMES = parseNames(`
@@ -48,4 +64,4 @@ export const SURNAMES = parseNames(`
   Stern:שטרן Strauss:שטראוס Tauber:טאובר Toledano:טולדנו Turgeman:תורג׳מן Ungar:אונגר Vogel:פוגל
   Wachs:וקס Wasserman:וסרמן Weber:ובר Weinberg:ויינברג Weinstock:ויינשטוק Weiss:וייס Weisz:ווייס
   Wertheimer:ורטהיימר Wolf:וולף Zimmerman:צימרמן Zucker:צוקר Zweig:צווייג
-`);
+`).map(getCommonSpelling);

@@ -2,7 +2,6 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type {
   PermissionAnswer,
-  PermissionStatus,
   PermissionStatuses,
   RuntimePermissions,
 } from '@/types/permissions.types';
@@ -16,14 +15,12 @@ export interface FakeRuntimePermissions extends RuntimePermissions {
   store: StoreApi<FakeRuntimePermissionsState>;
 }
 
-export function createFakeRuntimePermissions(
-  initialStatus: PermissionStatus = 'notRequested',
-): FakeRuntimePermissions {
+export function createFakeRuntimePermissions(): FakeRuntimePermissions {
   const store = createStore<FakeRuntimePermissionsState>(() => ({
-    phone: initialStatus,
-    callLog: initialStatus,
-    contacts: initialStatus,
-    notifications: initialStatus,
+    phone: 'notRequested',
+    callLog: 'notRequested',
+    contacts: 'notRequested',
+    notifications: 'notRequested',
     dialogAnswer: 'allowed',
   }));
   return {

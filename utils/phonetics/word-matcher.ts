@@ -83,8 +83,9 @@ export function createWordMatcher(queryWord: string): WordMatcher {
     if (streetWords.includes(word)) return { distance: 0, matchedText: word };
     const phoneticDistance = getPhoneticDistance(word);
     const infixDistance = infix === null ? Infinity : getInfixDistance(word, infix);
-    if (infixDistance < phoneticDistance)
+    if (infixDistance < phoneticDistance) {
       return { distance: infixDistance, matchedText: queryWord };
+    }
     return phoneticDistance < Infinity ? { distance: phoneticDistance, matchedText: word } : null;
   }
 
