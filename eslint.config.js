@@ -18,31 +18,34 @@ const SHARED_DIRECTORIES = ['types', 'schema', 'utils', 'config', 'locales'];
 const TOOLING_DIRECTORIES = ['dev', 'e2e', 'bench'];
 const LAYERS = [...Object.keys(ALLOWED_IMPORTS), 'modules', ...TOOLING_DIRECTORIES];
 
-const DEVICE_IMPORTS = [
-  ...[
-    '@react-native-async-storage/async-storage',
-    '@react-native-community/netinfo',
-    'axios',
-    'expo',
-    'expo-background-task',
-    'expo-clipboard',
-    'expo-contacts',
-    'expo-crypto',
-    'expo-file-system',
-    'expo-haptics',
-    'expo-localization',
-    'expo-mail-composer',
-    'expo-notifications',
-    'expo-sms',
-    'expo-splash-screen',
-    'expo-sqlite',
-    'expo-task-manager',
-  ].map((name) => ({ name })),
+const DEVICE_PACKAGES = [
+  '@react-native-async-storage/async-storage',
+  '@react-native-community/netinfo',
+  'axios',
+  'expo',
+  'expo-background-task',
+  'expo-clipboard',
+  'expo-contacts',
+  'expo-crypto',
+  'expo-file-system',
+  'expo-haptics',
+  'expo-localization',
+  'expo-mail-composer',
+  'expo-notifications',
+  'expo-sms',
+  'expo-splash-screen',
+  'expo-sqlite',
+  'expo-task-manager',
+];
+const DEVICE_MESSAGE = 'Only adapters/ imports device and network libraries.';
+const DEVICE_PATTERNS = [
+  { regex: `^(${DEVICE_PACKAGES.join('|')})(/|$)`, message: DEVICE_MESSAGE },
   {
-    name: 'react-native',
+    regex: '^react-native$',
     importNames: ['AppState', 'Linking', 'PermissionsAndroid', 'Platform', 'Share'],
+    message: DEVICE_MESSAGE,
   },
-].map((entry) => ({ ...entry, message: 'Only adapters/ imports device and network libraries.' }));
+];
 
 function createImportRule(directory, allowedLayers, extraPatterns = []) {
   const layerPattern = {
@@ -50,16 +53,14 @@ function createImportRule(directory, allowedLayers, extraPatterns = []) {
     message: `${directory}/ may not import this layer; see docs/architecture.md.`,
   };
   const parentPattern = { group: ['../*'], message: 'Use the @/ alias.' };
+  const devicePatterns = directory === 'adapters' ? [] : DEVICE_PATTERNS;
   return {
     files: [`${directory}/**`],
     ignores: TEST_FILES,
     rules: {
       'no-restricted-imports': [
         'error',
-        {
-          paths: directory === 'adapters' ? [] : DEVICE_IMPORTS,
-          patterns: [layerPattern, parentPattern, ...extraPatterns],
-        },
+        { patterns: [layerPattern, parentPattern, ...devicePatterns, ...extraPatterns] },
       ],
     },
   };
