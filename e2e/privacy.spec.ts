@@ -1,13 +1,10 @@
 import { typeNumber } from './support/dial-pad';
 import { waitForDirectory } from './support/open-preview';
+import { pressButton } from './support/press-button';
 import { openResult, searchFor } from './support/search';
 import { expect, test } from './support/test';
 
 const BROWSER_HEADER = /^(accept|accept-language|origin|referer|user-agent|sec-.*)$/;
-
-function pressButton(page, name) {
-  return page.getByRole('button', { name }).click();
-}
 
 async function completeOnboarding(page) {
   await pressButton(page, 'Get started');
@@ -15,9 +12,9 @@ async function completeOnboarding(page) {
   for (const permission of ['Phone', 'Call log', 'Contacts', 'Notifications']) {
     await pressButton(page, `Allow ${permission}`);
   }
-  await pressButton(page, /^Continue$/);
+  await pressButton(page, 'Continue');
   await page.getByRole('checkbox', { name: 'Monsey' }).click();
-  await pressButton(page, 'Download 1 community');
+  await pressButton(page, /^Download 1 community/);
   await pressButton(page, 'Go to Dial Pad');
   await waitForDirectory(page);
 }
@@ -25,7 +22,7 @@ async function completeOnboarding(page) {
 async function exerciseEveryFeature(page) {
   await typeNumber(page, '5014');
   await pressButton(page, /^Miriam Adler/);
-  await pressButton(page, /^Call$/);
+  await pressButton(page, 'Call');
   await pressButton(page, /^End/);
   await page.evaluate(() => phone.telecom.ring('+18455550142'));
   await pressButton(page, /^Decline/);
@@ -39,7 +36,7 @@ async function exerciseEveryFeature(page) {
   await page.getByRole('tab', { name: 'Notices' }).click();
   await pressButton(page, 'Refresh');
   await pressButton(page, 'Preferences');
-  await pressButton(page, 'Update directory now');
+  await pressButton(page, /Update directory now/);
   await page.getByText('Your directory is up to date').waitFor();
 }
 
