@@ -34,7 +34,7 @@ async function exerciseEveryFeature(page) {
   await pressButton(page, 'Export to contacts');
   await pressButton(page, 'Back');
   await page.getByRole('tab', { name: 'Notices' }).click();
-  await pressButton(page, 'Refresh');
+  await pressButton(page, /^Refresh/);
   await pressButton(page, 'Preferences');
   await pressButton(page, /Update directory now/);
   await page.getByText('Your directory is up to date').waitFor();
