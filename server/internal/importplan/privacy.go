@@ -63,6 +63,9 @@ func inheritPrivacy(target, source *listing.Listing) {
 	target.IsAddressHidden = target.IsAddressHidden || source.IsAddressHidden
 }
 
-func hasSamePrivacy(first, second *listing.Listing) bool {
-	return first.IsUnlisted == second.IsUnlisted && first.IsAddressHidden == second.IsAddressHidden
+// reportIfKeptPrivate records change if it is more private than intended.
+func (p *Plan) reportIfKeptPrivate(change Change, intended *listing.Listing) {
+	if change.After.IsUnlisted != intended.IsUnlisted || change.After.IsAddressHidden != intended.IsAddressHidden {
+		p.KeptPrivate = append(p.KeptPrivate, change)
+	}
 }
