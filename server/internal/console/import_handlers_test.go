@@ -31,7 +31,7 @@ func TestAPreviewShowsTheChangesWithoutApplyingThem(t *testing.T) {
 	assert.Equal(t, "10", f.queryText(draftCountQuery))
 }
 
-func TestApplyingAPreviewReplacesTheDrafts(t *testing.T) {
+func TestAPreviewCanBeAppliedOnAnotherReplica(t *testing.T) {
 	f := newFixture(t)
 	editor := f.signInAs("monsey")
 	previewPath := editor.upload(oneListingCSV)
@@ -40,6 +40,17 @@ func TestApplyingAPreviewReplacesTheDrafts(t *testing.T) {
 	editor.applyPreview(previewPath)
 
 	assert.Equal(t, "1", f.queryText(draftCountQuery))
+}
+
+func TestAPreviewCanBeAppliedAfterAnotherEditorsUpload(t *testing.T) {
+	f := newFixture(t)
+	editor := f.signInAs("monsey")
+	previewPath := editor.upload(oneListingCSV)
+	f.signInAs("admin").upload("name,phone\nLeah Gross,8455550102")
+
+	editor.applyPreview(previewPath)
+
+	assert.Equal(t, "Dovid Rosen", f.queryText("SELECT string_agg(display_name, ',') FROM listings WHERE community_id = 'monsey'"))
 }
 
 func TestAnOutdatedPreviewIsRefusedEachTimeItIsPosted(t *testing.T) {

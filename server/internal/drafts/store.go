@@ -8,13 +8,15 @@ import (
 	"errors"
 	"fmt"
 	"slices"
+	"sync/atomic"
 
 	"golang.org/x/sync/errgroup"
 	"gorm.io/gorm"
 )
 
-// batchSize is the number of documents that one statement writes.
-const batchSize = 2000
+// batchSize is the number of documents that one statement writes. The buffers of larger batches
+// raise peak memory, because they do not fit in the gaps of a fragmented heap.
+const batchSize = 250
 
 var (
 	// ErrNotFound reports a row that does not exist in the given community.
@@ -28,6 +30,8 @@ var (
 // Store runs the editors' queries.
 type Store struct {
 	db *gorm.DB
+	// lastUpload is nil once it has been applied.
+	lastUpload atomic.Pointer[parsedUpload]
 }
 
 // NewStore returns a Store that queries db.

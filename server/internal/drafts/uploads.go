@@ -23,20 +23,41 @@ type Upload struct {
 	UploadedBy  string
 }
 
+// parsedUpload caches the sheet of a preview, because reading a file is most of an import's time.
+// Another replica reads the stored file instead.
+type parsedUpload struct {
+	uploadID, countryCode string
+	sheet                 *sheet.Sheet
+}
+
 // CreateUpload stores a file with its preview, and sets upload.ID. It replaces the editor's
 // previous upload to the community.
 func (s *Store) CreateUpload(ctx context.Context, community Community, upload *Upload) error {
-	preview, err := s.previewImport(ctx, community, upload.Content)
+	s.lastUpload.Store(nil) // Frees its memory for this file.
+	source, state, err := loadImportInputs(
+		func() (*sheet.Sheet, error) { return s.ParseSheet(ctx, community, upload.Content) },
+		func() (importplan.State, error) { return loadState(s.db.WithContext(ctx), community) },
+	)
 	if err != nil {
 		return err
 	}
-	upload.CommunityID, upload.Preview = community.ID, preview
-	if len(preview.Errors) > 0 {
-		upload.Content = []byte{}
+	upload.CommunityID = community.ID
+	if len(source.Errors) > 0 {
+		upload.Preview, upload.Content = importplan.NewPreview(source, &importplan.Plan{}), []byte{}
+		return s.replaceUpload(ctx, upload)
 	}
+	upload.Preview = importplan.NewPreview(source, importplan.New(source, state))
+	if err := s.replaceUpload(ctx, upload); err != nil {
+		return err
+	}
+	s.lastUpload.Store(&parsedUpload{uploadID: upload.ID, countryCode: community.CountryCode, sheet: source})
+	return nil
+}
+
+func (s *Store) replaceUpload(ctx context.Context, upload *Upload) error {
 	return wrapError("create upload", s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		err := tx.Delete(&Upload{}, isUploadExpired+" OR (community_id = ? AND uploaded_by = ?)",
-			community.ID, upload.UploadedBy).Error
+			upload.CommunityID, upload.UploadedBy).Error
 		if err != nil {
 			return err
 		}
@@ -44,18 +65,16 @@ func (s *Store) CreateUpload(ctx context.Context, community Community, upload *U
 	}))
 }
 
-func (s *Store) previewImport(ctx context.Context, community Community, content []byte) (importplan.Preview, error) {
-	source, state, err := loadImportInputs(
-		func() (*sheet.Sheet, error) { return s.ParseSheet(ctx, community, content) },
-		func() (importplan.State, error) { return loadState(s.db.WithContext(ctx), community) },
-	)
-	if err != nil {
-		return importplan.Preview{}, err
+func (s *Store) readUploadedSheet(ctx context.Context, community Community, uploadID string) (*sheet.Sheet, error) {
+	cached := s.lastUpload.Swap(nil)
+	if cached != nil && cached.uploadID == uploadID && cached.countryCode == community.CountryCode {
+		return cached.sheet, nil
 	}
-	if len(source.Errors) > 0 {
-		return importplan.NewPreview(source, &importplan.Plan{}), nil
+	var upload Upload
+	if err := s.selectUpload(ctx, community.ID, uploadID).Select("content").Take(&upload).Error; err != nil {
+		return nil, wrapError("read uploaded file", err)
 	}
-	return importplan.NewPreview(source, importplan.New(source, state)), nil
+	return s.ParseSheet(ctx, community, upload.Content)
 }
 
 func (s *Store) selectUpload(ctx context.Context, communityID, uploadID string) *gorm.DB {
@@ -73,16 +92,16 @@ func (s *Store) FindUpload(ctx context.Context, communityID, uploadID string) (U
 // approvedChecksum, it imports nothing, stores a new preview and returns ErrStale. It returns
 // ErrInvalidSheet if the preview has errors.
 func (s *Store) ApplyUpload(ctx context.Context, community Community, uploadID, approvedChecksum, importedBy string) (*importplan.Plan, error) {
-	var upload Upload
-	if err := s.selectUpload(ctx, community.ID, uploadID).Take(&upload).Error; err != nil {
-		return nil, wrapError("find upload", err)
+	upload, err := s.FindUpload(ctx, community.ID, uploadID)
+	if err != nil {
+		return nil, err
 	}
 	if len(upload.Preview.Errors) > 0 {
 		return nil, ErrInvalidSheet
 	}
 	var source *sheet.Sheet
 	readSheet := func() (_ *sheet.Sheet, err error) {
-		source, err = s.ParseSheet(ctx, community, upload.Content)
+		source, err = s.readUploadedSheet(ctx, community, uploadID)
 		return source, err
 	}
 	plan, err := s.ApplyImport(ctx, community, ImportRequest{

@@ -37,8 +37,7 @@ type Plan struct {
 	KeptPrivate []Change
 }
 
-// New plans the import of source, which replaces all current listings. It completes the listings
-// of source in place, so a sheet can be planned only once.
+// New plans the import of source, which replaces all current listings. It modifies neither argument.
 func New(source *sheet.Sheet, state State) *Plan {
 	rows := parallel.Map(source.Rows, func(row sheet.Row) *identity { return newIdentity(row.Listing) })
 	current, former := newIdentities(state.Current), newIdentities(state.Former)
@@ -54,9 +53,10 @@ func New(source *sheet.Sheet, state State) *Plan {
 			plan.add(Change{Before: candidate.listing})
 		}
 	}
-	changes := plan.completeRows(source, rows, newPrivacyIndex(candidates, rows))
+	changes := listRowChanges(source, rows, newPrivacyIndex(candidates, rows))
 	isUnchangedByIndex := parallel.Map(changes, func(change Change) bool { return isUnchanged(change, state.CountryCode) })
 	for index, change := range changes {
+		plan.reportIfKeptPrivate(change, source.Rows[index].Listing)
 		if isUnchangedByIndex[index] {
 			plan.UnchangedCount++
 		} else {
@@ -66,32 +66,25 @@ func New(source *sheet.Sheet, state State) *Plan {
 	return plan
 }
 
-// completeRows gives the listing of each row the ids, the fields and the privacy that it inherits.
-// It fills KeptPrivate, and returns a change for each row.
-func (p *Plan) completeRows(source *sheet.Sheet, rows []*identity, privacy privacyIndex) []Change {
+// listRowChanges returns a change for each row, with the ids, fields and privacy that it inherits.
+func listRowChanges(source *sheet.Sheet, rows []*identity, privacy privacyIndex) []Change {
 	usedExternalIDs := map[string]bool{}
 	for _, row := range rows {
 		usedExternalIDs[row.listing.ExternalID] = true
 	}
 	changes := make([]Change, len(rows))
 	for index, row := range rows {
-		change := Change{RowNumber: source.Rows[index].Number, After: row.listing}
-		// Each step compares the row as the file has it, so they write to a copy.
-		completed := *row.listing
+		change := Change{RowNumber: source.Rows[index].Number, After: new(*row.listing)}
 		if row.match != nil {
-			inheritIDs(&completed, row.match.listing, usedExternalIDs)
-			inheritPrivacy(&completed, row.match.listing)
+			inheritIDs(change.After, row.match.listing, usedExternalIDs)
+			inheritPrivacy(change.After, row.match.listing)
 		}
 		var before *identity
 		if row.match != nil && !row.match.isFormer {
 			before, change.Before = row.match, row.match.listing
-			keepAbsentFields(&completed, row, source.Fields)
+			keepAbsentFields(change.After, row, source.Fields)
 		}
-		privacy.protect(&completed, before, row)
-		if !hasSamePrivacy(&completed, row.listing) {
-			p.KeptPrivate = append(p.KeptPrivate, change)
-		}
-		*row.listing = completed
+		privacy.protect(change.After, before, row)
 		changes[index] = change
 	}
 	return changes

@@ -80,9 +80,7 @@ func (p *Plan) protectRestored(current, untouched []*listing.Listing) {
 			inheritPrivacy(change.After, change.Before)
 		}
 		privacy.protect(change.After, before, rows[len(untouched)+index])
-		if !hasSamePrivacy(change.After, &intended) {
-			p.KeptPrivate = append(p.KeptPrivate, change)
-		}
+		p.reportIfKeptPrivate(change, &intended)
 	}
 }
 

@@ -115,7 +115,8 @@ func ComputeChecksum(l *Listing) string {
 	if l == nil {
 		return ""
 	}
-	parts := []string{l.ID}
+	const usualPartCount = 64 // A constant capacity keeps the slice on the stack.
+	parts := append(make([]string, 0, usualPartCount), l.ID)
 	for _, field := range TemplateFields {
 		parts = append(parts, formatField(l, field))
 	}

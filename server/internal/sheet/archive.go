@@ -10,8 +10,9 @@ import (
 	"strings"
 )
 
-// maxBufferedPartBytes is the size above which excelize streams a worksheet from a temporary file.
-const maxBufferedPartBytes = 16 << 20
+// maxBufferedPartBytes is the size above which excelize streams a worksheet or the shared strings
+// from a temporary file. In memory, shared strings take several times the size of their XML.
+const maxBufferedPartBytes = 2 << 20
 
 // isOversized bounds the whole archive, and more tightly the parts that excelize keeps in memory.
 // archive/zip fails a read that passes a part's declared size.
