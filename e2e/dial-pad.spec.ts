@@ -127,3 +127,17 @@ test('a speed dial key still calls after a restart', async ({ page, openApp }) =
 
   expect(await getLastRequest(page)).toEqual({ type: 'call', value: '8455550118' });
 });
+
+test('shows a whole favourite above the keys', async ({ page, openApp }) => {
+  await openApp();
+
+  await page.evaluate(async () => {
+    const { listings } = await services.listings.searchListings({
+      text: 'Dovid Rosenfeld',
+      kind: 'residential',
+    });
+    await services.favourites.setFavourite(listings[0].id, true);
+  });
+
+  await expect(getDialPadKey(page, 'Dovid Rosenfeld')).toBeInViewport({ ratio: 1 });
+});

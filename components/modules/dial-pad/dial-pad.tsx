@@ -8,16 +8,14 @@ import { usePreference } from '@/hooks/use-preference';
 import { useTheme } from '@/hooks/use-theme';
 
 import { CompactControls } from './compact-controls';
+import { HideableView } from './hideable-view';
 import { IdlePanel } from './idle-panel';
 import { TypedNumberField } from './number-field';
 import { RegularControls } from './regular-controls';
 import { SpeedDialOffer } from './speed-dial-offer';
 import { TypingPanel } from './typing-panel';
 
-/**
- * The area above the keys. Both of its panels stay mounted, so that the first key has only rows to
- * mount. It keeps the chosen communities from one number to the next.
- */
+/** The area above the keys. It keeps the chosen communities from one number to the next. */
 function Panel({ defaultScope }: { defaultScope: 'selected' | 'all' }): ReactNode {
   const { colors, isCompact } = useTheme();
   const hasNumber = useHasNumber();
@@ -28,9 +26,9 @@ function Panel({ defaultScope }: { defaultScope: 'selected' | 'all' }): ReactNod
       onLayout={(event) => setHeight(event.nativeEvent.layout.height)}
       style={[styles.panel, (hasNumber || isCompact) && { borderColor: colors.divider }]}
     >
-      <View style={hasNumber ? styles.hidden : styles.fill}>
+      <HideableView isHidden={hasNumber}>
         <IdlePanel />
-      </View>
+      </HideableView>
       <TypingPanel isHidden={!hasNumber} filter={filter} height={height} />
     </View>
   );
@@ -57,8 +55,6 @@ export function DialPad({ renderHeader }: DialPadProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
-  hidden: { display: 'none' },
   panel: {
     flex: 1,
     overflow: 'hidden',

@@ -1,5 +1,5 @@
 import { memo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { DownloadNeeded } from '@/components/modules/communities/download-needed';
 import { Gutter } from '@/components/ui/gutter';
@@ -9,6 +9,7 @@ import type { CommunityFilterState } from '@/hooks/use-community-filter';
 import { useTheme } from '@/hooks/use-theme';
 
 import { DirectoryFailureBanner } from './directory-failure-banner';
+import { HideableView } from './hideable-view';
 import { MatchRows } from './match-rows';
 import { MatchSummary } from './match-summary';
 import { PartyOptions } from './number-options';
@@ -54,19 +55,15 @@ export function MatchList({ filter, height }: MatchListProps): ReactNode {
   );
 
   return (
-    <View style={hasSearchNumber ? styles.list : styles.hidden}>
+    <HideableView isHidden={!hasSearchNumber}>
       {!isCompact && summary}
       <MatchRows
         result={result}
         height={isCompact ? height : height - SIZES.touchTarget}
         footer={hasSearchNumber && footer}
       />
-    </View>
+    </HideableView>
   );
 }
 
-const styles = StyleSheet.create({
-  list: { flex: 1 },
-  hidden: { display: 'none' },
-  note: { paddingVertical: SPACING.xs },
-});
+const styles = StyleSheet.create({ note: { paddingVertical: SPACING.xs } });

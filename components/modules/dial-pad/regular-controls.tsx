@@ -12,6 +12,7 @@ import { useAddToContacts } from '@/hooks/use-add-to-contacts';
 import { useServices } from '@/hooks/use-services';
 
 import { CallKey } from './call-key';
+import { HideableView } from './hideable-view';
 import { BackspaceKey, IconKey } from './icon-key';
 
 function AddToContactsKey(): ReactNode {
@@ -32,7 +33,7 @@ function AddToContactsKey(): ReactNode {
 function NumberActionCell({ children }: { children: ReactNode }): ReactNode {
   return (
     <View style={styles.cell}>
-      <View style={useHasNumber() ? styles.cell : styles.hidden}>{children}</View>
+      <HideableView isHidden={!useHasNumber()}>{children}</HideableView>
     </View>
   );
 }
@@ -60,5 +61,4 @@ const styles = StyleSheet.create({
   controls: { paddingVertical: SPACING.md },
   actions: { flexDirection: 'row', gap: SPACING.sm, height: SIZES.keypadCallButton },
   cell: { flex: 1 },
-  hidden: { display: 'none' },
 });

@@ -8,6 +8,7 @@ import { DURATIONS_MS, EASING, SIZES, SPACING } from '@/config/theme';
 import type { CommunityFilterState } from '@/hooks/use-community-filter';
 import { useTheme } from '@/hooks/use-theme';
 
+import { HideableView } from './hideable-view';
 import { MatchList } from './match-list';
 import { TypedNumberField } from './number-field';
 
@@ -29,15 +30,17 @@ export function TypingPanel({ isHidden, filter, height }: TypingPanelProps): Rea
   const animation = useEntryAnimation(RISE_ANIMATION);
 
   return (
-    <Animated.View style={[styles.panel, isHidden ? styles.hidden : animation]}>
-      {!isCompact && (
-        <Gutter>
-          <TypedNumberField />
-        </Gutter>
-      )}
-      <MatchList filter={filter} height={isCompact ? height : height - SIZES.touchTarget} />
-    </Animated.View>
+    <HideableView isHidden={isHidden}>
+      <Animated.View style={[styles.panel, !isHidden && animation]}>
+        {!isCompact && (
+          <Gutter>
+            <TypedNumberField />
+          </Gutter>
+        )}
+        <MatchList filter={filter} height={isCompact ? height : height - SIZES.touchTarget} />
+      </Animated.View>
+    </HideableView>
   );
 }
 
-const styles = StyleSheet.create({ panel: { flex: 1 }, hidden: { display: 'none' } });
+const styles = StyleSheet.create({ panel: { flex: 1 } });
