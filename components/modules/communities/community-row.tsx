@@ -13,7 +13,7 @@ import { describeContents } from '@/utils/community/community-text';
 import { formatSizeProgress } from '@/utils/format-size';
 import { joinDetails } from '@/utils/join-details';
 
-import { DownloadButton } from './download-button';
+import { DownloadButton, isCancellable } from './download-button';
 import { FailureMessage } from './failure-message';
 import { STATUS_APPEARANCES } from './status-appearance';
 import { StatusRow } from './status-row';
@@ -86,6 +86,7 @@ export function CommunityRow({
       subtitle={describeStatus(entry, t)}
       subtitleProps={{ color: textColor }}
       action={mainAction ?? removeButton}
+      isIconAction={!mainAction || isCancellable(status.phase)}
       onPress={mainAction ? onRemove : undefined}
       accessibilityHint={removeLabel}
       note={status.phase === 'failed' && <FailureMessage failure={status.failure} />}

@@ -15,6 +15,13 @@ interface DownloadButtonProps {
   variant?: 'filled' | 'outline';
 }
 
+/** In these phases, `DownloadButton` is a Cancel icon. */
+export function isCancellable(
+  phase: CommunityStatus['phase'],
+): phase is 'queued' | 'downloading' | 'installing' {
+  return phase === 'queued' || phase === 'downloading' || phase === 'installing';
+}
+
 /** The control that starts, retries or cancels the downloads of communities that are in `phase`. */
 export function DownloadButton({
   communityIds,
@@ -30,6 +37,16 @@ export function DownloadButton({
     onPress: () => updates.downloadCommunities(communityIds),
   } as const;
 
+  if (isCancellable(phase)) {
+    return (
+      <RoundButton
+        variant="plain"
+        icon="close"
+        label={t('communities.actions.cancelName', { name })}
+        onPress={() => updates.cancelDownloads(communityIds)}
+      />
+    );
+  }
   switch (phase) {
     case 'installed':
       return null;
@@ -66,17 +83,6 @@ export function DownloadButton({
           label={t('communities.actions.useMobileData')}
           aria-label={t('communities.actions.useMobileDataName', { name })}
           onPress={() => updates.downloadOverMobileData(communityIds)}
-        />
-      );
-    case 'queued':
-    case 'downloading':
-    case 'installing':
-      return (
-        <RoundButton
-          variant="plain"
-          icon="close"
-          label={t('communities.actions.cancelName', { name })}
-          onPress={() => updates.cancelDownloads(communityIds)}
         />
       );
   }

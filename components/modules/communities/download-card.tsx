@@ -10,7 +10,7 @@ import type { CommunityEntry, CommunityStatus } from '@/types/updates.types';
 import { getTotalProgress } from '@/utils/community/community-entries';
 import { summarizeNames } from '@/utils/community/community-text';
 
-import { DownloadButton } from './download-button';
+import { DownloadButton, isCancellable } from './download-button';
 import { FailureMessage } from './failure-message';
 import { STATUS_APPEARANCES } from './status-appearance';
 import { StatusRow } from './status-row';
@@ -45,6 +45,7 @@ export function DownloadCard({ entries, status }: DownloadCardProps): ReactNode 
             phase={status.phase}
           />
         }
+        isIconAction={isCancellable(status.phase)}
         hasDivider={false}
         note={
           hasNote && (

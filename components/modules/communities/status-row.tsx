@@ -10,6 +10,8 @@ import { useTheme } from '@/hooks/use-theme';
 interface StatusRowProps extends RowProps {
   /** An explanation that is too long to stand beside `action`. */
   note?: ReactNode;
+  /** An icon does not grow with the text, so it stays at the end of the row. */
+  isIconAction?: boolean;
 }
 
 function getTextInset({ leading, icon }: RowProps): number {
@@ -21,11 +23,12 @@ function getTextInset({ leading, icon }: RowProps): number {
 export function StatusRow({
   note,
   action,
+  isIconAction = false,
   hasDivider = true,
   ...props
 }: StatusRowProps): ReactNode {
   const { isLargeText } = useTheme();
-  const isActionBelow = isLargeText && !!action;
+  const isActionBelow = isLargeText && !!action && !isIconAction;
   return (
     <View>
       <Row {...props} action={!isActionBelow && action} hasDivider={false} />
