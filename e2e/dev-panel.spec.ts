@@ -33,3 +33,13 @@ test('a call has the portrait layout in a wide window', async ({ page, openApp }
   const declineButton = await page.getByRole('button', { name: /^Decline/ }).boundingBox();
   expect(declineButton.x).toBeLessThan(app.x + app.width / 2);
 });
+
+test.describe('with a font scale of 2', () => {
+  test.use({ fontScale: 2 });
+
+  test('the preview doubles the size of text', async ({ page, openApp }) => {
+    await openApp();
+
+    await expect(page.getByText('Search by name')).toHaveCSS('font-size', '28px');
+  });
+});

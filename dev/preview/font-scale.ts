@@ -1,38 +1,50 @@
-import type { TextProps } from 'react-native';
+import { StyleSheet, type TextProps } from 'react-native';
+
+/** What react-native-web renders for a `Text`, a nested `Text` and a `TextInput`. */
+const TEXT_SELECTOR = '[dir="auto"], span, input';
 
 interface Fiber {
   return: Fiber | null;
   memoizedProps: TextProps | null;
 }
 
-/** Returns the scaling limit of the `Text` that rendered `element`. Only React's props hold it. */
-function getMaxScale(element: HTMLElement): number {
+/** The props of the components around `element`, innermost first. */
+function listAncestorProps(element: HTMLElement): TextProps[] {
   const fiber: Fiber | undefined = Object.entries(element).find(([key]) =>
     key.startsWith('__reactFiber'),
   )?.[1];
+  const propsList: TextProps[] = [];
   for (let ancestor = fiber?.return; ancestor; ancestor = ancestor.return) {
-    const { allowFontScaling, maxFontSizeMultiplier } = ancestor.memoizedProps ?? {};
+    if (ancestor.memoizedProps) propsList.push(ancestor.memoizedProps);
+  }
+  return propsList;
+}
+
+function getMaxScale(propsList: TextProps[]): number {
+  for (const { allowFontScaling, maxFontSizeMultiplier } of propsList) {
     if (allowFontScaling === false) return 1;
     if (maxFontSizeMultiplier) return maxFontSizeMultiplier;
   }
   return Infinity;
 }
 
+function scaleText(element: HTMLElement, fontScale: number): void {
+  const propsList = listAncestorProps(element);
+  const scale = Math.min(fontScale, getMaxScale(propsList));
+  if (scale === 1) return;
+  const style = StyleSheet.flatten(propsList.find((props) => props.style)?.style);
+  for (const property of ['fontSize', 'lineHeight'] as const) {
+    const size = style[property];
+    if (size) element.style[property] = `${size * scale}px`;
+  }
+}
+
 /** Imitates Android's text size setting, which react-native-web lacks. */
 export function emulateFontScale(fontScale: number): void {
-  function scaleText(): void {
-    for (const element of document.querySelectorAll<HTMLElement>('[style*="font-size"]')) {
-      for (const property of ['fontSize', 'lineHeight'] as const) {
-        const size = element.style[property];
-        if (!size.endsWith('px')) continue;
-        element.style[property] = `calc(${size} * ${Math.min(fontScale, getMaxScale(element))})`;
-      }
+  const observer = new MutationObserver(() => {
+    for (const element of document.body.querySelectorAll<HTMLElement>(TEXT_SELECTOR)) {
+      scaleText(element, fontScale);
     }
-  }
-
-  new MutationObserver(scaleText).observe(document.body, {
-    subtree: true,
-    childList: true,
-    attributeFilter: ['style'],
   });
+  observer.observe(document.body, { subtree: true, childList: true, attributeFilter: ['class'] });
 }

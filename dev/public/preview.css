@@ -33,7 +33,7 @@ body :focus {
 body :focus:not(:focus-visible) > * {
   outline: none !important;
 }
-body div[dir='auto'] {
+body :not(input)[dir='auto'] {
   text-align: -webkit-match-parent;
 }
 body button {

@@ -8,10 +8,13 @@ test('notices', async ({ page, openApp, server, t, captureScreen }) => {
   await page.getByText('Community blood drive').first().click();
   await captureScreen('notices-sheet');
   await page.getByText(t('common.close'), { exact: true }).click();
+  await page.getByRole('dialog').waitFor({ state: 'detached' });
   await page.getByText('Third challah free').click();
   await captureScreen('notices-sheet-several-days');
   await page.getByText(t('common.close'), { exact: true }).click();
+  await page.getByRole('dialog').waitFor({ state: 'detached' });
   await page.evaluate(() => phone.network.setConnection('none'));
+  await page.getByText(t('notices.offline'), { exact: true }).scrollIntoViewIfNeeded();
   await captureScreen('notices-read-offline');
 
   await page.route('**/notices?*', (route) => route.fulfill({ status: 418 }));
