@@ -156,6 +156,18 @@ func TestImportWithoutAKindColumnKeepsAHouseholdThatHasATrade(t *testing.T) {
 	assert.Equal(t, []int{0, 0, 0, 1}, countChanges(plan))
 }
 
+func TestImportWithoutAKindColumnKeepsTheLabelOfAWorkColumn(t *testing.T) {
+	f := newFixture(t)
+	f.importFile("kind,name,business_type,phone\nresidential,Avi Katz,Plumber,8455550102")
+
+	f.importFile("name,business_type,phone,work\nAvi Katz,Plumber,8455550102,8455550103")
+
+	assert.Equal(t, []listing.Phone{
+		{E164: "+18455550102", Label: listing.LabelHome, IsPrimary: true},
+		{E164: "+18455550103", Label: listing.LabelWork},
+	}, f.listListings()[0].Phones)
+}
+
 func TestImportGivesAReturningListingItsID(t *testing.T) {
 	f := newFixture(t)
 	f.importFile(header + ",Dovid Rosen,8455550101")

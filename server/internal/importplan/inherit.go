@@ -41,19 +41,28 @@ func keepAbsentFields(after *listing.Listing, row *identity, hasColumn map[listi
 	copyIf(!hasColumn[listing.FieldLat] && hasSameStreet, &after.Lng, before.Lng)
 
 	if !hasColumn[listing.FieldKind] && after.Kind != before.Kind {
-		restoreKind(after, before)
+		restoreKind(after, before, hasColumn)
 	}
 }
 
 // restoreKind also corrects the phone labels that were inferred from the other kind.
-func restoreKind(after, before *listing.Listing) {
+func restoreKind(after, before *listing.Listing, hasColumn map[listing.Field]bool) {
+	inferredLabel := after.Kind.GetDefaultLabel()
+	after.Kind = before.Kind
+	if !hasColumn[listing.FieldPhone] {
+		return
+	}
 	after.Phones = slices.Clone(after.Phones)
 	for index, phone := range after.Phones {
-		if phone.Label == after.Kind.GetDefaultLabel() && !slices.Contains(before.Phones, phone) {
-			after.Phones[index].Label = before.Kind.GetDefaultLabel()
+		if phone.Label != inferredLabel || slices.Contains(before.Phones, phone) {
+			continue
+		}
+		phone.Label = before.Kind.GetDefaultLabel()
+		// A new number may be from the column of inferredLabel, which then states its label.
+		if !hasColumn[listing.Field(inferredLabel)] || slices.Contains(before.Phones, phone) {
+			after.Phones[index] = phone
 		}
 	}
-	after.Kind = before.Kind
 }
 
 func copyIf[T any](condition bool, target *T, value T) {
