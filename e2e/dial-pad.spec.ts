@@ -141,3 +141,15 @@ test('shows a whole favourite above the keys', async ({ page, openApp }) => {
 
   await expect(getDialPadKey(page, 'Dovid Rosenfeld')).toBeInViewport({ ratio: 1 });
 });
+
+test.describe('on a touch screen', () => {
+  test.use({ hasTouch: true });
+
+  test('each tap types one digit', async ({ page, openApp }) => {
+    await openApp();
+
+    for (const key of '911') await getDialPadKey(page, key).tap();
+
+    await expect(getDialPadKey(page, 'Number: 911')).toBeVisible();
+  });
+});

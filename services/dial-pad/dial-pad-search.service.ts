@@ -11,11 +11,9 @@ import type { DialPadListingMatch } from '@/types/directory.types';
 import { getCallbackNumber } from '@/utils/calls/call-log-entry';
 import { toCallerMatch } from '@/utils/dial-pad/caller-match';
 import { filterListingMatches } from '@/utils/dial-pad/listing-match';
-import { concatWithinLimit, removeDuplicateNumbers } from '@/utils/dial-pad/merge-matches';
+import { orderMatches, removeDuplicateNumbers } from '@/utils/dial-pad/merge-matches';
 import { extractDigits } from '@/utils/phone/dial-string';
 import { reportError } from '@/utils/report-error';
-
-const SOURCE_ORDER = ['contact', 'listing', 'recent'] as const;
 
 /**
  * Number matches from contacts, listings and the call history, then T9 name matches, 50 at most.
@@ -46,6 +44,7 @@ function hasEveryListing(result: DialPadResult | null, searchNumber: string): bo
   );
 }
 
+/** Keeps the names that `addRecentCallers` found, so that they do not flicker between keys. */
 function copyCallers(matches: DialPadMatch[], previousMatches: DialPadMatch[]): DialPadMatch[] {
   const callersByKey = new Map(previousMatches.map(({ key, caller }) => [key, caller]));
   return matches.map((match) =>
@@ -102,14 +101,7 @@ export function createDialPadSearchService({
       regions.getHomeRegion(),
       regions.getMatchNumbers,
     );
-
-    const groupBySource = (matchedBy: DialPadMatch['matchedBy']): DialPadMatch[][] =>
-      SOURCE_ORDER.map((source) =>
-        matches.filter((match) => match.source === source && match.matchedBy === matchedBy),
-      );
-    const numberMatches = concatWithinLimit(groupBySource('number'), MAX_DIAL_PAD_MATCHES);
-    const nameLimit = MAX_DIAL_PAD_MATCHES - numberMatches.length;
-    return [...numberMatches, ...concatWithinLimit(groupBySource('name'), nameLimit)];
+    return orderMatches(matches, MAX_DIAL_PAD_MATCHES);
   }
 
   /** A recent number can belong to a listing that the scope or the limit left out. */

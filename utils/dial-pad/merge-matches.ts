@@ -3,6 +3,8 @@ import { haveDifferentExtensions } from '@/utils/phone/dial-string';
 import { toInternationalForm } from '@/utils/phone/digit-forms';
 import { getSubscriberSuffix, toPartyNumber } from '@/utils/phone/match-number';
 
+const SOURCE_ORDER = ['contact', 'listing', 'recent'] as const;
+
 type GetMatchNumbers = (number: string) => string[];
 
 interface Candidate {
@@ -61,4 +63,15 @@ export function concatWithinLimit<Item>(groups: readonly Item[][], limit: number
     counts[counts.lastIndexOf(largestCount)] = largestCount - 1;
   }
   return groups.flatMap((group, index) => group.slice(0, counts[index]));
+}
+
+/** Returns at most `limit` of `matches`: number matches, then name matches, each by source. */
+export function orderMatches(matches: readonly DialPadMatch[], limit: number): DialPadMatch[] {
+  const groupBySource = (matchedBy: DialPadMatch['matchedBy']): DialPadMatch[][] =>
+    SOURCE_ORDER.map((source) =>
+      matches.filter((match) => match.source === source && match.matchedBy === matchedBy),
+    );
+  const numberMatches = concatWithinLimit(groupBySource('number'), limit);
+  const nameMatches = concatWithinLimit(groupBySource('name'), limit - numberMatches.length);
+  return [...numberMatches, ...nameMatches];
 }
