@@ -23,7 +23,7 @@ test('calls a volunteer organisation', async () => {
 
   await pressControl('Call Volunteer Ambulance');
 
-  expect(telecom.listRequests('call')).toEqual(['+18455550100']);
+  expect(telecom.store.getState().requests).toEqual([{ type: 'call', value: '+18455550100' }]);
 });
 
 test('leaves out a community that is installed but not selected', async () => {
@@ -56,7 +56,7 @@ test('hands the call to the system dialer before onboarding ends', async () => {
 
   await pressControl('Call Emergency services 911');
 
-  expect(telecom.listRequests('externalDialer')).toEqual(['911']);
+  expect(telecom.store.getState().requests).toEqual([{ type: 'externalDialer', value: '911' }]);
 });
 
 test.each([

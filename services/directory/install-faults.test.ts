@@ -113,7 +113,7 @@ test.each([
 });
 
 test('a search at any step of an update sees the whole old version, then the whole new one', async () => {
-  const { installFile, searchIds, setSqliteObserver } = await installOldVersion();
+  const { directory, installFile, searchIds, setSqliteObserver } = await installOldVersion();
   const results = [];
   let writer;
   setSqliteObserver(async ({ connection, runCall }) => {
@@ -126,6 +126,7 @@ test('a search at any step of an update sees the whole old version, then the who
   await installFile(NEW_FILE);
 
   expect([...new Set(results)]).toEqual([...OLD_IDS, ...NEW_IDS]);
+  expect(directory.store.getState().wasReset).toBe(false);
 });
 
 test('a search that spans a commit returns the old version', async () => {
